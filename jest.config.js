@@ -1,3 +1,36 @@
+// Packages that publish ES modules, JSX or TypeScript, which Jest cannot load untransformed.
+const transformedPackages = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  maxWorkers: 2,
+  testTimeout: 20_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/src', '<rootDir>/dev'],
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+    },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/dev'],
+      testMatch: ['**/*.node.test.ts'],
+    },
+  ],
 };
