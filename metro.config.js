@@ -12,6 +12,8 @@ function createDirectoryPattern(directory) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines JAEDA_API_URL, so a cached transform is valid for one address only.
+  cacheVersion: process.env.JAEDA_API_URL ?? 'development',
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
