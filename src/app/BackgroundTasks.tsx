@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { usePushConnection } from '../services/push/usePushConnection';
+import { useQueueFlushing } from '../services/queue/useOfflineQueue';
+
+/** Work that runs while a member who has completed onboarding is signed in. */
+export function BackgroundTasks(): ReactElement {
+  usePushConnection();
+  useQueueFlushing();
+
+  return <></>;
+}

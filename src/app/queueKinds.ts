@@ -1,0 +1,4 @@
+import type { QueueKind } from '../services/queue/queueKind';
+
+/** Every kind of entry that the offline queue can send. */
+export const queueKinds: readonly QueueKind[] = [];

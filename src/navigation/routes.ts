@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Results: undefined;
+  Stations: undefined;
+  Missions: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  EmailEntry: undefined;
+  CodeEntry: { email: string };
+  Disclaimer: undefined;
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  MemberCode: undefined;
+  SessionDetail: { sessionId: string };
+  ManualEntry: undefined;
+  ScoreBreakdown: undefined;
+  Report: undefined;
+
+  Activity: { metric?: 'steps' | 'heartRate' | 'sleep' } | undefined;
+  Devices: undefined;
+
+  Rewards: { tab?: 'gifts' | 'redemptions' | 'history' } | undefined;
+  RedemptionDetail: { redemptionId: string };
+
+  Settings: undefined;
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  Passkeys: undefined;
+  DisclaimerText: undefined;
+
+  OperatorConsole: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

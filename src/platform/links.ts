@@ -1,0 +1,5 @@
+export interface Links {
+  canOpenUrl(url: string): Promise<boolean>;
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+}

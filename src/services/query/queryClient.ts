@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { ApiError } from '../api/ApiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: {
+      /** False keeps the query out of the persisted cache. */
+      persist?: boolean;
+    };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+
+/** A timeout has already taken 15 seconds, so the member decides whether to try again. */
+function shouldRetryQuery(failureCount: number, error: ApiError): boolean {
+  return failureCount < 1 && error.isRetryable && error.code !== 'timeout' && error.status !== 429;
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Garbage collection would also remove a query from the persisted cache.
+      queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery },
+      // A paused mutation would run unannounced on reconnection. Deferred writes use OfflineQueue.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
