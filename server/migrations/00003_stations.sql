@@ -6,25 +6,23 @@ CREATE FUNCTION normalize_search_text(input text) RETURNS text
     RETURN lower(regexp_replace(normalize(input, NFKC), '\s', '', 'g'));
 
 CREATE TABLE stations (
-    id                  uuid PRIMARY KEY,
-    name                text NOT NULL CHECK (name <> ''),
-    address             text NOT NULL CHECK (address <> ''),
-    lat                 double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-    lng                 double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-    hours               text NOT NULL,
-    metrics             jsonb NOT NULL,
-    active              boolean NOT NULL,
+    id             uuid PRIMARY KEY,
+    name           text NOT NULL CHECK (name <> ''),
+    address        text NOT NULL CHECK (address <> ''),
+    lat            double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+    lng            double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    hours          text NOT NULL,
+    metrics        jsonb NOT NULL,
+    active         boolean NOT NULL,
     -- The space keeps a search term from matching across the end of the name.
-    search_text         text NOT NULL GENERATED ALWAYS AS
-                            (normalize_search_text(name) || ' ' || normalize_search_text(address)) STORED,
+    search_text    text NOT NULL GENERATED ALWAYS AS
+                       (normalize_search_text(name) || ' ' || normalize_search_text(address)) STORED,
     -- NULL for an imported station until an operator issues its key.
-    key_hash            bytea UNIQUE,
-    last_upload_at      timestamptz,
-    unknown_code_minute timestamptz,
-    unknown_code_count  integer NOT NULL DEFAULT 0,
-    created_at          timestamptz NOT NULL,
-    CONSTRAINT stations_name_address_key UNIQUE (name, address)
+    key_hash       bytea UNIQUE,
+    last_upload_at timestamptz,
+    created_at     timestamptz NOT NULL
 );
+CREATE INDEX stations_created_at_idx ON stations (created_at, id);
 
 -- One row. Its version is the ETag of the station list and the key of each instance's cache.
 CREATE TABLE station_catalog (
