@@ -1,0 +1,33 @@
+version: '2'
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - errorlint
+    - gocritic
+    - gosec
+    - misspell
+    - nilerr
+    - noctx
+    - nolintlint
+    - revive
+    - sloglint
+    - testifylint
+    - unconvert
+    - usestdlibvars
+  exclusions:
+    presets:
+      - comments
+      - std-error-handling
+    rules:
+      - path: (_test\.go|test/)
+        linters: [gosec]
+
+formatters:
+  enable:
+    - gofmt
+    - goimports
+  settings:
+    goimports:
+      local-prefixes: [jaeda]

@@ -1,0 +1,91 @@
+// Package database opens and migrates the PostgreSQL database.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	gormlogger "gorm.io/gorm/logger"
+
+	"jaeda/internal/clock"
+	"jaeda/internal/config"
+)
+
+const (
+	connectTimeout     = 3 * time.Second
+	slowQueryThreshold = 500 * time.Millisecond
+)
+
+func init() {
+	// Scan logs through a recorder that ignores the logger's ParameterizedQueries.
+	gormlogger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) {
+		return sql, nil
+	}
+}
+
+// Open returns a connection pool whose log never contains parameter values.
+func Open(cfg config.Database, clock clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
+	connectionConfig, err := ParseURL(cfg.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	// With fewer idle than open connections, database/sql reconnects constantly under load.
+	pool.SetMaxOpenConns(cfg.DatabasePoolSize)
+	pool.SetMaxIdleConns(cfg.DatabasePoolSize)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		NowFunc:                clock.Now,
+		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+			LogLevel:                  gormlogger.Warn,
+			SlowThreshold:             slowQueryThreshold,
+			ParameterizedQueries:      true,
+			IgnoreRecordNotFoundError: true,
+		}),
+	})
+	if err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
+	}
+	return db, nil
+}
+
+// Close closes the pool behind db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+// ParseURL returns the connection settings for databaseURL.
+func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if connectionConfig.ConnectTimeout == 0 {
+		connectionConfig.ConnectTimeout = connectTimeout
+	}
+	// Casts between date and timestamptz must not depend on the database server's zone.
+	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	return connectionConfig, nil
+}
+
+func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
