@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"jaeda/internal/clock"
+	"jaeda/internal/metrics"
 )
 
 // Job is work that runs once per Interval across all instances.
@@ -22,14 +23,15 @@ type Job struct {
 
 // Scheduler runs jobs.
 type Scheduler struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	logger *slog.Logger
+	db      *gorm.DB
+	clock   clock.Clock
+	logger  *slog.Logger
+	metrics *metrics.Metrics
 }
 
 // NewScheduler returns a Scheduler.
-func NewScheduler(db *gorm.DB, clock clock.Clock, logger *slog.Logger) *Scheduler {
-	return &Scheduler{db: db, clock: clock, logger: logger}
+func NewScheduler(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *metrics.Metrics) *Scheduler {
+	return &Scheduler{db: db, clock: clock, logger: logger, metrics: metrics}
 }
 
 // Run runs jobs on schedule until ctx ends, then waits for those in progress.
@@ -66,7 +68,9 @@ func (s *Scheduler) RunIfDue(ctx context.Context, job Job) error {
 	if claim.RowsAffected == 0 {
 		return nil
 	}
-	return job.Run(ctx)
+	err := job.Run(ctx)
+	s.metrics.RecordJobRun(job.Name, err)
+	return err
 }
 
 // periodSchedule fires at each multiple of its duration. cron.Every counts from

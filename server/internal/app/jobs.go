@@ -1,0 +1,20 @@
+package app
+
+import (
+	"context"
+	"time"
+
+	"jaeda/internal/jobs"
+	"jaeda/internal/ratelimit"
+)
+
+// ListJobs returns the periodic jobs.
+func (a *App) ListJobs() []jobs.Job {
+	services := a.Services
+	return []jobs.Job{
+		{Name: "delete-expired-auth-sessions", Interval: time.Hour, Run: services.AuthSessions.DeleteExpired},
+		{Name: "delete-expired-rate-limit-counters", Interval: 10 * time.Minute, Run: func(ctx context.Context) error {
+			return ratelimit.DeleteExpired(a.DB.WithContext(ctx), a.Clock.Now())
+		}},
+	}
+}

@@ -1,0 +1,27 @@
+package app
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jaeda/internal/account"
+	"jaeda/internal/audit"
+	"jaeda/internal/auth"
+	"jaeda/internal/httpapi"
+)
+
+func (a *App) buildServices() (*httpapi.Handler, error) {
+	cfg, db, clock := a.Config, a.DB, a.Clock
+	services := &httpapi.Handler{DB: db}
+
+	services.AuthSessions = auth.NewSessionService(db, clock, cfg.SecretKey)
+	services.Audit = audit.NewService(db)
+
+	services.Accounts = account.NewService(db, clock, account.Hooks{
+		BeforeDelete: func(*gorm.DB, uuid.UUID) error { return nil },
+		AfterDelete:  func(context.Context) error { return nil },
+	})
+	return services, nil
+}

@@ -1,0 +1,98 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+
+	"github.com/gin-gonic/gin"
+
+	"jaeda/internal/apperror"
+	"jaeda/internal/database"
+)
+
+const (
+	failureKey     = "failure"
+	isTruncatedKey = "isTruncated"
+)
+
+var statusByCode = map[apperror.Code]int{
+	apperror.RequestInvalid: http.StatusBadRequest,
+
+	apperror.TokenInvalid:      http.StatusUnauthorized,
+	apperror.EmailCodeInvalid:  http.StatusUnauthorized,
+	apperror.PasskeyInvalid:    http.StatusUnauthorized,
+	apperror.StationKeyInvalid: http.StatusUnauthorized,
+	apperror.CodeInvalid:       http.StatusUnauthorized,
+
+	apperror.DisclaimerRequired: http.StatusForbidden,
+	apperror.ProfileRequired:    http.StatusForbidden,
+	apperror.OperatorRequired:   http.StatusForbidden,
+	apperror.StationInactive:    http.StatusForbidden,
+
+	apperror.NotFound: http.StatusNotFound,
+
+	apperror.MeasurementSessionConflict: http.StatusConflict,
+	apperror.MissionNotCompleted:        http.StatusConflict,
+	apperror.MissionAlreadyClaimed:      http.StatusConflict,
+	apperror.ClaimExpired:               http.StatusConflict,
+	apperror.WaterLimitReached:          http.StatusConflict,
+	apperror.BalanceInsufficient:        http.StatusConflict,
+	apperror.GiftOutOfStock:             http.StatusConflict,
+	apperror.GiftCostChanged:            http.StatusConflict,
+	apperror.RedemptionNotPending:       http.StatusConflict,
+
+	apperror.RequestTooLarge:     http.StatusRequestEntityTooLarge,
+	apperror.FileTypeUnsupported: http.StatusUnsupportedMediaType,
+	apperror.ValueOutOfRange:     http.StatusUnprocessableEntity,
+	apperror.UnitUnsupported:     http.StatusUnprocessableEntity,
+
+	apperror.RateLimited:        http.StatusTooManyRequests,
+	apperror.InternalError:      http.StatusInternalServerError,
+	apperror.ServiceUnavailable: http.StatusServiceUnavailable,
+}
+
+// writeError ends the request with err. It is the only place that writes an error response.
+func writeError(c *gin.Context, err error) {
+	failure := toCodedError(c.Request.Context(), err)
+	c.Set(failureKey, failure)
+	if c.Writer.Written() {
+		c.Set(isTruncatedKey, true)
+		c.Abort()
+		return
+	}
+
+	// A download may have set these before it failed.
+	for _, name := range []string{"Content-Type", "Content-Length", "Content-Disposition"} {
+		c.Writer.Header().Del(name)
+	}
+	if failure.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(failure.RetryAfter.Seconds()))))
+	}
+	body := Error{Code: ErrorCode(failure.Code), Message: failure.Message}
+	if failure.Field != "" {
+		body.Field = &failure.Field
+	}
+	c.AbortWithStatusJSON(statusByCode[failure.Code], body)
+}
+
+func toCodedError(ctx context.Context, err error) *apperror.Error {
+	if coded, ok := errors.AsType[*apperror.Error](err); ok {
+		return coded
+	}
+	switch {
+	case ctx.Err() != nil || errors.Is(err, context.DeadlineExceeded):
+		return apperror.New(apperror.ServiceUnavailable, "the request timed out or was cancelled").WithCause(err)
+	case database.IsUnavailable(err):
+		return apperror.New(apperror.ServiceUnavailable, "the database is unavailable").WithCause(err)
+	default:
+		return apperror.New(apperror.InternalError, "the request failed; header %s identifies it in the log", requestIDHeader).WithCause(err)
+	}
+}
+
+func getFailure(c *gin.Context) (*apperror.Error, bool) {
+	failure, ok := c.Value(failureKey).(*apperror.Error)
+	return failure, ok
+}

@@ -1,0 +1,36 @@
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"jaeda/internal/account"
+	"jaeda/internal/audit"
+	"jaeda/internal/auth"
+)
+
+// Handler implements every operation of the contract, in one file per resource.
+type Handler struct {
+	StrictServerInterface
+
+	DB           *gorm.DB
+	Accounts     *account.Service
+	AuthSessions *auth.SessionService
+	Audit        *audit.Service
+}
+
+// mapSlice converts each element. The result is never nil, so it encodes as a JSON array.
+func mapSlice[From, To any](elements []From, convert func(From) To) []To {
+	converted := make([]To, len(elements))
+	for index, element := range elements {
+		converted[index] = convert(element)
+	}
+	return converted
+}
+
+// getValueOrZero returns the value of an optional field, or its type's zero value.
+func getValueOrZero[T any](optional *T) (value T) {
+	if optional != nil {
+		value = *optional
+	}
+	return value
+}

@@ -1,0 +1,139 @@
+package httpapi
+
+import (
+	"bytes"
+	"encoding/json"
+	"io"
+	"mime"
+	"net/http"
+	"net/url"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gin-gonic/gin"
+	"github.com/oapi-codegen/runtime"
+
+	"jaeda/api"
+	"jaeda/internal/apperror"
+)
+
+const uuidPattern = `^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`
+
+// With KeepValidatedValue the generated code binds the value that was validated. A second
+// decoding would match member names without regard to case, and so bypass the schema.
+var validationOptions = &openapi3filter.Options{KeepValidatedValue: true}
+
+func init() {
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(uuidPattern))
+}
+
+// validateRequest checks the parameters and the body against the contract. It
+// does not call openapi3filter.ValidateRequest, which buffers multipart bodies.
+func validateRequest(c *gin.Context) error {
+	route := getOperation(c).route
+	input := &openapi3filter.RequestValidationInput{
+		Request:    c.Request,
+		Route:      route,
+		PathParams: map[string]string{},
+		Options:    validationOptions,
+	}
+	for _, parameter := range c.Params {
+		input.PathParams[parameter.Key] = parameter.Value
+	}
+	if err := validateURLText(c.Request.URL); err != nil {
+		return err
+	}
+	for _, parameter := range route.Operation.Parameters {
+		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
+			return toValidationError(parameter.Value.Name, err)
+		}
+	}
+	if route.Operation.RequestBody == nil {
+		return nil
+	}
+	return validateBody(c, input)
+}
+
+func validateBody(c *gin.Context, input *openapi3filter.RequestValidationInput) error {
+	request, maxBytes := c.Request, getMaxBodyBytes(c)
+	if request.ContentLength > maxBytes {
+		return toBodyError(&http.MaxBytesError{Limit: maxBytes})
+	}
+	request.Body = http.MaxBytesReader(c.Writer, request.Body, maxBytes)
+
+	// Media types ignore case, but the generated code compares them exactly.
+	mediaType, parameters, err := mime.ParseMediaType(request.Header.Get("Content-Type"))
+	if err != nil || (mediaType != gin.MIMEJSON && !hasMultipartBody(c)) {
+		return apperror.New(apperror.RequestInvalid, "header Content-Type must be application/json, got %s",
+			formatValue(request.Header.Get("Content-Type")))
+	}
+	request.Header.Set("Content-Type", mime.FormatMediaType(mediaType, parameters))
+	if hasMultipartBody(c) {
+		return nil
+	}
+
+	data, err := io.ReadAll(request.Body)
+	if err != nil {
+		return toBodyError(err)
+	}
+	if err := validateJSONText(data); err != nil {
+		return err
+	}
+	request.Body = io.NopCloser(bytes.NewReader(data))
+	if err := openapi3filter.ValidateRequestBody(request.Context(), input, input.Route.Operation.RequestBody.Value); err != nil {
+		return toValidationError("", err)
+	}
+	return nil
+}
+
+// decodeJSON validates data against a schema of the contract and decodes it
+// into target. It serves JSON that is not a whole request body.
+func decodeJSON(data []byte, schemaName string, target any) error {
+	if err := validateJSONText(data); err != nil {
+		return err
+	}
+	var value any
+	decoder := json.NewDecoder(bytes.NewReader(data))
+	decoder.UseNumber()
+	if err := decoder.Decode(&value); err != nil {
+		return toBindingError(err)
+	}
+	if err := api.GetContract().Components.Schemas[schemaName].Value.VisitJSON(value, openapi3.VisitAsRequest()); err != nil {
+		return toValidationError("", err)
+	}
+	if err := runtime.BindJSONValue(value, target); err != nil {
+		return toBindingError(err)
+	}
+	return nil
+}
+
+// validateURLText refuses text that PostgreSQL cannot store.
+func validateURLText(requestURL *url.URL) error {
+	query, err := url.QueryUnescape(requestURL.RawQuery)
+	if err != nil {
+		return apperror.New(apperror.RequestInvalid, "the query string is malformed: %v", err)
+	}
+	if text := requestURL.Path + "?" + query; !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+		return apperror.New(apperror.RequestInvalid, "the URL must be UTF-8 without NUL characters")
+	}
+	return nil
+}
+
+// validateJSONText refuses anything but one JSON value whose text PostgreSQL can store.
+func validateJSONText(data []byte) error {
+	if !utf8.Valid(data) || containsEscapedNUL(data) {
+		return apperror.New(apperror.RequestInvalid, "the JSON text must be UTF-8 without NUL characters")
+	}
+	if err := json.Unmarshal(data, &json.RawMessage{}); err != nil {
+		return apperror.New(apperror.RequestInvalid, "the JSON text is malformed: %v", err)
+	}
+	return nil
+}
+
+func containsEscapedNUL(data []byte) bool {
+	escapedNUL := []byte(`\u0000`)
+	// In `\\u0000` the backslash is itself escaped, and the rest is plain text.
+	return bytes.Contains(data, escapedNUL) && bytes.Contains(bytes.ReplaceAll(data, []byte(`\\`), []byte(" ")), escapedNUL)
+}
