@@ -4,7 +4,7 @@ import type { Schemas } from '../../src/services/api/types';
 
 /** Writes what a sign-in leaves on the phone, so that the next launch restores that account. */
 export async function storeSignIn(
-  { storage, tokenStore }: Dependencies,
+  { storage, tokenStore }: Pick<Dependencies, 'storage' | 'tokenStore'>,
   { token, user }: Schemas['SignIn'],
 ): Promise<void> {
   writeStoredUser(await storage.openAccountStore(user.id), user);

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { LoginControls } from './LoginControls';
+import { NotificationControls } from './NotificationControls';
+import type { ControlProps } from './parts';
+import { PhoneControls } from './PhoneControls';
+import { StationControls } from './StationControls';
+
+export function ControlsPanel({ standIns }: ControlProps): ReactElement {
+  return (
+    <div className="control-groups">
+      <LoginControls standIns={standIns} />
+      <StationControls standIns={standIns} />
+      <PhoneControls standIns={standIns} />
+      <NotificationControls standIns={standIns} />
+    </div>
+  );
+}

@@ -1,0 +1,3 @@
+import { createControlClient } from '../../clients/controlClient';
+
+export const controlClient = createControlClient(location.origin);
