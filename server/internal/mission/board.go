@@ -1,0 +1,168 @@
+package mission
+
+import (
+	"bytes"
+	"cmp"
+	"context"
+	"encoding/json"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jaeda/internal/account"
+	"jaeda/internal/calendar"
+)
+
+// Board is a member's missions on one local date.
+type Board struct {
+	Date      calendar.Date
+	DayEndsAt time.Time
+	// Items holds the current period of each active mission, then other periods that can be claimed.
+	Items         []BoardItem
+	WaterTapCount int
+	// TapIDs identifies the water taps and check-ins of Date.
+	TapIDs []uuid.UUID
+	Streak StreakSummary
+}
+
+// BoardItem is a member's progress in one period of one mission.
+type BoardItem struct {
+	MissionID    uuid.UUID     `json:"id"`
+	TitleKo      string        `json:"title_ko"`
+	TitleEn      string        `json:"title_en"`
+	Kind         Kind          `json:"kind"`
+	Period       Period        `json:"period"`
+	Target       int           `json:"target"`
+	Points       int           `json:"points"`
+	PeriodStart  calendar.Date `json:"period_start"`
+	Progress     int           `json:"progress"`
+	Status       Status        `json:"status"`
+	PeriodEndsAt time.Time     `json:"-"`
+	IsCurrent    bool          `json:"-"`
+}
+
+// boardRows is the result of boardQuery.
+type boardRows struct {
+	Items []struct {
+		BoardItem
+		// Revision is nil for an item that is not the current period of an active mission.
+		Revision *int `json:"revision"`
+	} `json:"items"`
+	WaterTapIDs      []uuid.UUID       `json:"water_tap_ids"`
+	CheckInIDs       []uuid.UUID       `json:"check_in_ids"`
+	Streaks          []streak          `json:"streaks"`
+	MissionRevisions map[uuid.UUID]int `json:"mission_revisions"`
+}
+
+// boardQuery is one statement because Home includes it; each part is bounded by dates.
+const boardQuery = `
+SELECT json_build_object(
+	'items', (SELECT json_agg(item) FROM (
+		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, m.revision, current.period_start,
+			COALESCE(p.progress, 0) AS progress, COALESCE(p.status, 'open') AS status,
+			CASE WHEN p.status <> 'open' THEN p.target ELSE m.target END AS target,
+			CASE WHEN p.status <> 'open' THEN p.points ELSE m.points END AS points
+		FROM missions m
+		CROSS JOIN LATERAL (
+			SELECT CASE m.period WHEN 'daily' THEN CAST(@today AS date) ELSE CAST(@monday AS date) END AS period_start
+		) AS current
+		LEFT JOIN mission_progress p ON p.user_id = @user AND p.period_start IN (@today, @monday)
+			AND p.period_start = current.period_start AND p.mission_id = m.id
+		WHERE m.active
+		UNION ALL
+		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, NULL, p.period_start, p.progress, p.status, p.target, p.points
+		FROM mission_progress p
+		JOIN missions m ON m.id = p.mission_id
+		WHERE p.user_id = @user AND p.status = 'completed' AND p.period_start >= @oldest
+			AND NOT (m.active AND p.period_start = CASE m.period WHEN 'daily' THEN CAST(@today AS date) ELSE CAST(@monday AS date) END)
+	) AS item),
+	'water_tap_ids', json_agg(id) FILTER (WHERE mission_id IS NULL),
+	'check_in_ids', json_agg(id) FILTER (WHERE mission_id IS NOT NULL),
+	'streaks', (SELECT json_agg(json_build_object('first_date', first_date, 'last_date', last_date))
+		FROM streaks WHERE user_id = @user AND last_date >= CAST(@monday AS date) - 1),
+	'mission_revisions', (SELECT mission_revisions FROM mission_states WHERE user_id = @user))
+FROM mission_taps
+WHERE user_id = @user AND local_date = @today`
+
+// GetBoard returns the member's missions. It takes one statement, except on the member's first
+// visit after a change of the catalog.
+func (s *Service) GetBoard(ctx context.Context, user account.User) (Board, error) {
+	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
+	rows, err := loadBoardRows(s.db.WithContext(ctx), user.ID, today)
+	if err == nil && rows.hasCatalogChanges() {
+		err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			if _, err := account.LockUser(tx, user.ID); err != nil {
+				return err
+			}
+			if err := applyCatalogChanges(tx, user, today); err != nil {
+				return err
+			}
+			rows, err = loadBoardRows(tx, user.ID, today)
+			return err
+		})
+	}
+	if err != nil {
+		return Board{}, err
+	}
+	return rows.buildBoard(today, user.GetLocation()), nil
+}
+
+func loadBoardRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (boardRows, error) {
+	var document []byte
+	err := db.Raw(boardQuery, map[string]any{
+		"user": userID, "today": today, "monday": today.WeekStart(), "oldest": findOldestClaimableStart(today),
+	}).Row().Scan(&document)
+	if err != nil {
+		return boardRows{}, fmt.Errorf("load missions: %w", err)
+	}
+	var rows boardRows
+	if err := json.Unmarshal(document, &rows); err != nil {
+		return boardRows{}, fmt.Errorf("decode missions: %w", err)
+	}
+	return rows, nil
+}
+
+func (r boardRows) hasCatalogChanges() bool {
+	for _, item := range r.Items {
+		if item.Revision != nil && *item.Revision != r.MissionRevisions[item.MissionID] {
+			return true
+		}
+	}
+	return false
+}
+
+func (r boardRows) buildBoard(today calendar.Date, location *time.Location) Board {
+	var current, claimable []BoardItem
+	for _, row := range r.Items {
+		item := row.BoardItem
+		item.PeriodEndsAt = item.Period.FindEnd(item.PeriodStart, location).UTC()
+		item.IsCurrent = item.PeriodStart == item.Period.FindStart(today)
+		if item.IsCurrent {
+			current = append(current, item)
+		} else if item.Period.isClaimable(item.PeriodStart, today) {
+			claimable = append(claimable, item)
+		}
+	}
+	slices.SortFunc(current, compareItems)
+	slices.SortFunc(claimable, compareItems)
+	return Board{
+		Date:          today,
+		DayEndsAt:     PeriodDaily.FindEnd(today, location).UTC(),
+		Items:         slices.Concat(current, claimable),
+		WaterTapCount: len(r.WaterTapIDs),
+		TapIDs:        slices.Concat(r.WaterTapIDs, r.CheckInIDs),
+		Streak:        summarizeStreaks(r.Streaks, today),
+	}
+}
+
+// compareItems orders daily before weekly, then newest period first, then by creation, which ids follow.
+func compareItems(a, b BoardItem) int {
+	return cmp.Or(
+		cmp.Compare(a.Period.countDays(), b.Period.countDays()),
+		cmp.Compare(b.PeriodStart, a.PeriodStart),
+		bytes.Compare(a.MissionID[:], b.MissionID[:]),
+	)
+}
