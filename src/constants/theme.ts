@@ -119,7 +119,7 @@ export const darkTheme: Theme = {
     muted: '#A9B1C2',
     primary: '#4DB8FF',
     onPrimary: '#0B1220',
-    thumb: '#343E54',
+    thumb: '#323B50',
     backdrop: '#000000',
   },
   tones: {

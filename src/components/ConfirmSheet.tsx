@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { InlineError } from './ErrorState';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  visible: boolean;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  icon?: IconComponent;
+  loading?: boolean;
+  confirmDisabled?: boolean;
+  error?: unknown;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  onHidden?: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  icon,
+  loading = false,
+  confirmDisabled = false,
+  error,
+  onConfirm,
+  onClose,
+  onHidden,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  function closeUnlessLoading() {
+    if (!loading) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={closeUnlessLoading}
+      onHidden={onHidden}
+      testID="confirm-sheet"
+      footer={
+        <>
+          <InlineError error={error} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            loading={loading}
+            disabled={confirmDisabled}
+            // The button can still be tapped during the exit animation.
+            onPress={() => (visible ? onConfirm() : undefined)}
+          />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant="neutral"
+            onPress={closeUnlessLoading}
+          />
+        </>
+      }
+    >
+      {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size="large" />}
+      <Text role="heading" variant="value">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

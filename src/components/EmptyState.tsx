@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, type Tone } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  caption?: string;
+  tone?: Tone;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant' | 'loading'>;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  caption,
+  tone = 'primary',
+  action,
+}: EmptyStateProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.halo, { backgroundColor: `${tones[tone].tint}80` }]}>
+        <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+          <Icon icon={icon} size={32} color={tone} />
+        </View>
+      </View>
+      <Text role="heading" variant="headline" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {caption ? (
+        <Text variant="caption" color="muted" align="center">
+          {caption}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxxl,
+  },
+  halo: { padding: spacing.md, marginBottom: spacing.sm, borderRadius: radius.pill },
+  circle: { padding: spacing.xl, borderRadius: radius.pill },
+  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+});

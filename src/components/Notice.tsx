@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../constants/theme';
+import { Card } from './Card';
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Notice({
+  tone,
+  icon,
+  title,
+  message,
+  children,
+  testID,
+}: NoticeProps): ReactElement {
+  return (
+    <Card tone={tone} testID={testID}>
+      <Row gap={spacing.md} align="flex-start">
+        <Icon icon={icon} size={22} color={tone} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={tone}>
+            {title}
+          </Text>
+          {message ? <Text style={styles.message}>{message}</Text> : null}
+        </View>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: spacing.xxs },
+  message: { fontSize: 14, lineHeight: 20 },
+});

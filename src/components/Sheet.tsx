@@ -1,0 +1,110 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '../constants/theme';
+import { createStyles } from '../hooks/createStyles';
+import { useTheme } from '../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  /** Shown beside a close button. Without it, `children` must offer a way to close. */
+  title?: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Called after the exit animation; iOS cannot present another modal before that. */
+  onHidden?: () => void;
+  testID?: string;
+}
+
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  children,
+  footer,
+  onHidden,
+  testID,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      isVisible={visible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.55}
+      useNativeDriverForBackdrop
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.keyboardArea, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+          testID={testID}
+        >
+          {title ? (
+            <Row style={styles.header}>
+              <Text role="heading" variant="value" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} accessibilityLabel={t('close')} onPress={onClose} />
+            </Row>
+          ) : null}
+          <ScrollView
+            tabIndex={0}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingHorizontal: spacing.xl },
+  title: { flex: 1 },
+  scrollView: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, type Theme, type Tone } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+export type TextVariant = keyof typeof typography;
+
+export type TextColor = 'text' | 'muted' | 'onPrimary' | 'white' | Tone;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Large variants scale less, as the system's own text styles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  value: 1.6,
+};
+
+export function getTextColor({ colors, tones }: Theme, color: TextColor): string {
+  switch (color) {
+    case 'text':
+    case 'muted':
+    case 'onPrimary':
+    case 'white':
+      return colors[color];
+    default:
+      return tones[color].text;
+  }
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[typography[variant], { color: getTextColor(theme, color), textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
