@@ -1116,6 +1116,8 @@ components:
           description: The member is 19 to 120 years old.
           type: string
           format: date
+          x-minimum-age: 19
+          x-maximum-age: 120
         sex: { $ref: '#/components/schemas/Sex' }
         heightCm: { type: number, format: double, minimum: 100, maximum: 230 }
         language: { $ref: '#/components/schemas/Language' }

@@ -6,6 +6,7 @@ export { computeTicks, createLinearScale, type Interval } from './charts/scales'
 export { Checkbox } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState, InlineError } from './ErrorState';
@@ -33,6 +34,7 @@ export { QrCode } from './QrCode';
 export { QueryState } from './QueryState';
 export { Row } from './Row';
 export { Screen } from './Screen';
+export { ScreenIntro } from './ScreenIntro';
 export { SearchField } from './SearchField';
 export { SegmentedTabs } from './SegmentedTabs';
 export { Sheet } from './Sheet';

@@ -25,6 +25,11 @@ export const common = {
     title: 'You’re offline',
     message: 'This will load as soon as you’re connected again.',
   },
+  languages: { ko: '한국어', en: 'English' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen couldn’t be shown. Your records are safe.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',

@@ -28,6 +28,11 @@ export const common: Translation<typeof en> = {
     title: '인터넷에 연결되어 있지 않아요',
     message: '다시 연결되면 바로 불러올게요.',
   },
+  languages: { ko: '한국어', en: 'English' },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '화면을 표시하지 못했어요. 기록은 안전하게 보관되어 있어요.',
+  },
   discard: {
     title: '입력을 그만둘까요?',
     message: '입력한 내용은 저장되지 않아요.',

@@ -1,0 +1,9 @@
+export { DisclaimerContent } from './components/DisclaimerContent';
+export { OnboardingHeader } from './components/OnboardingHeader';
+export { PasskeyOfferSheet } from './components/PasskeyOfferSheet';
+export { useSignOut } from './hooks/useSignOut';
+export { CodeEntryScreen } from './screens/CodeEntryScreen';
+export { DisclaimerScreen } from './screens/DisclaimerScreen';
+export { EmailEntryScreen } from './screens/EmailEntryScreen';
+export { PasskeysScreen } from './screens/PasskeysScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

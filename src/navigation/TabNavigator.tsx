@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { FloatingTabBar } from '../components';
+import type { TabParamList } from './routes';
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function EmptyScreen(): null {
+  return null;
+}
+
+export function TabNavigator(): ReactElement {
+  useNotificationNavigation();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={EmptyScreen} />
+      <Tab.Screen name="Results" component={EmptyScreen} />
+      <Tab.Screen name="Stations" component={EmptyScreen} />
+      <Tab.Screen name="Missions" component={EmptyScreen} />
+    </Tab.Navigator>
+  );
+}
