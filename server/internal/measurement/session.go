@@ -1,0 +1,92 @@
+// Package measurement stores and serves measurement sessions and their attached files.
+package measurement
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jaeda/internal/account"
+	"jaeda/internal/clock"
+	"jaeda/internal/metric"
+	"jaeda/internal/score"
+)
+
+// Source is where a measurement session was taken.
+type Source string
+
+// The sources.
+const (
+	SourceStation Source = "station"
+	SourceScale   Source = "scale"
+	SourceManual  Source = "manual"
+)
+
+// Session is the set of values measured at one time. Bands and advice are computed when it is
+// read, so that they follow a corrected profile.
+type Session struct {
+	ID          uuid.UUID
+	Source      Source
+	StationID   *uuid.UUID
+	StationName *string
+	MeasuredAt  time.Time
+	Items       []metric.Item
+	Advice      metric.Advice
+	Files       []File
+}
+
+// Service owns the transactions on measurement sessions.
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	scores *score.Service
+	files  *FileStore
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clock.Clock, scores *score.Service, files *FileStore) *Service {
+	return &Service{db: db, clock: clock, scores: scores, files: files}
+}
+
+// sessionColumns gathers values and files as JSON, so that any number of sessions is one statement.
+const sessionColumns = `sessions.id, sessions.source, sessions.station_id, sessions.measured_at, sessions.reference_height_cm,
+	(SELECT name FROM stations WHERE id = sessions.station_id) AS station_name,
+	(SELECT json_object_agg(type, value) FROM measurements WHERE session_id = sessions.id) AS values,
+	(SELECT json_agg(files ORDER BY position) FROM measurement_files AS files WHERE session_id = sessions.id) AS files`
+
+// sessionRow receives sessionColumns.
+type sessionRow struct {
+	ID                uuid.UUID
+	Source            Source
+	StationID         *uuid.UUID
+	StationName       *string
+	MeasuredAt        time.Time
+	ReferenceHeightCm float64
+	Values            metric.Values `gorm:"serializer:json"`
+	Files             []File        `gorm:"serializer:json"`
+}
+
+func (r sessionRow) toSession(user account.User) Session {
+	items := metric.ClassifyValues(r.Values, buildBody(user, r.ReferenceHeightCm))
+	return Session{
+		ID:          r.ID,
+		Source:      r.Source,
+		StationID:   r.StationID,
+		StationName: r.StationName,
+		MeasuredAt:  r.MeasuredAt,
+		Items:       items,
+		Advice:      metric.ComputeAdvice(items),
+		Files:       r.Files,
+	}
+}
+
+func buildBody(user account.User, heightCm float64) metric.Body {
+	return metric.Body{IsFemale: *user.Sex == account.SexFemale, HeightCm: heightCm}
+}
+
+// selectSessions starts a query on the member's sessions that are not deleted.
+func selectSessions(db *gorm.DB, userID uuid.UUID, columns string) *gorm.DB {
+	return db.Table("measurement_sessions AS sessions").Select(columns).
+		Where("sessions.user_id = ? AND sessions.deleted_at IS NULL", userID)
+}
