@@ -10,6 +10,8 @@ import (
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/httpapi"
+	"jaeda/internal/mission"
+	"jaeda/internal/reward"
 )
 
 func (a *App) buildServices() (*httpapi.Handler, error) {
@@ -18,10 +20,14 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 
 	services.AuthSessions = auth.NewSessionService(db, clock, cfg.SecretKey)
 	services.Audit = audit.NewService(db)
+	services.Missions = mission.NewService(db, clock)
+	services.Rewards = reward.NewService(db, clock)
 
 	services.Accounts = account.NewService(db, clock, account.Hooks{
-		BeforeDelete: func(*gorm.DB, uuid.UUID) error { return nil },
-		AfterDelete:  func(context.Context) error { return nil },
+		BeforeDelete: func(tx *gorm.DB, userID uuid.UUID) error {
+			return reward.CancelRequestedRedemptions(tx, userID, clock.Now())
+		},
+		AfterDelete: func(context.Context) error { return nil },
 	})
 	return services, nil
 }

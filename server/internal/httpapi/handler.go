@@ -6,6 +6,8 @@ import (
 	"jaeda/internal/account"
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
+	"jaeda/internal/mission"
+	"jaeda/internal/reward"
 )
 
 // Handler implements every operation of the contract, in one file per resource.
@@ -16,6 +18,8 @@ type Handler struct {
 	Accounts     *account.Service
 	AuthSessions *auth.SessionService
 	Audit        *audit.Service
+	Missions     *mission.Service
+	Rewards      *reward.Service
 }
 
 // mapSlice converts each element. The result is never nil, so it encodes as a JSON array.
