@@ -1,1 +1,49 @@
-export const stations = {};
+export const stations = {
+  map: 'Station map',
+  searchPlaceholder: 'Search by name or address',
+  allMetrics: 'All',
+  metricGroups: {
+    bloodPressure: 'Blood pressure',
+    glucose: 'Glucose',
+    cholesterol: 'Cholesterol',
+    bodyComposition: 'Body composition',
+    weight: 'Weight',
+    height: 'Height',
+    waist: 'Waist',
+    stress: 'Stress',
+  },
+  nearMember: 'Nearest to you',
+  nearCapital: 'Near central Seoul',
+  searchResults: 'Search results',
+  stationCount_one: '{{count, number}} station',
+  stationCount_other: '{{count, number}} stations',
+  sameSite_one: '{{count, number}} station here',
+  sameSite_other: '{{count, number}} stations here',
+  showList: 'List',
+  showMap: 'Map',
+  locate: 'Go to my location',
+  locateFailed: 'We couldn’t get your location. Check location access in Settings.',
+  hoursUnknown: 'Opening hours not listed',
+  directions: 'Directions',
+  directionsFailed: 'We couldn’t open a map app on this phone.',
+  memberCode: 'Member code',
+  location: {
+    denied: {
+      title: 'Location access is off',
+      message: 'Allow it to see stations near you. Your location stays on this phone.',
+    },
+    unavailable: {
+      title: 'We can’t find your location',
+      message: 'Check that location is turned on, or search by name or address.',
+    },
+  },
+  noMatches: {
+    title: 'No matching stations',
+    message: 'Try a shorter name, a neighborhood or another measurement.',
+    action: 'Show all stations',
+  },
+  empty: {
+    title: 'No stations yet',
+    message: 'Pull down to check again.',
+  },
+};

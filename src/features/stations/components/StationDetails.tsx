@@ -1,0 +1,56 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pill, Row, Text, type IconComponent } from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/useTheme';
+import type { Coordinates } from '../../../platform/location';
+import type { Station } from '../service/stationService';
+import { hasMetricGroup, METRIC_GROUPS } from '../utils/metricGroups';
+import { DistancePill } from './DistancePill';
+
+interface StationDetailsProps {
+  station: Station;
+  position: Coordinates | null;
+}
+
+function DetailLine({ icon: Icon, text }: { icon: IconComponent; text: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row>
+      <Icon size={18} color={colors.muted} />
+      <Text color="muted" selectable style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function StationDetails({ station, position }: StationDetailsProps): ReactElement {
+  const { t } = useTranslation('stations');
+  return (
+    <View style={styles.details}>
+      <Row>
+        <Text variant="value" role="heading" style={styles.text}>
+          {station.name}
+        </Text>
+        {position && <DistancePill from={position} to={station} />}
+      </Row>
+      <DetailLine icon={MapPin} text={station.address} />
+      <DetailLine icon={Clock} text={station.hours || t('hoursUnknown')} />
+      <Row wrap gap={6} style={styles.metrics}>
+        {METRIC_GROUPS.filter(group => hasMetricGroup(station.metrics, group)).map(group => (
+          <Pill key={group} tone="neutral" label={t(`metricGroups.${group}`)} />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm },
+  text: { flex: 1 },
+  metrics: { marginTop: spacing.xs },
+});

@@ -1,0 +1,59 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconTile, Row, Text } from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { createStyles } from '../../../hooks/createStyles';
+import type { Coordinates } from '../../../platform/location';
+import type { Station } from '../service/stationService';
+import { DistancePill } from './DistancePill';
+
+interface StationRowProps {
+  station: Station;
+  position: Coordinates | null;
+  onPress: (station: Station) => void;
+}
+
+export function StationRow({ station, position, onPress }: StationRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      testID="station-row"
+      onPress={() => onPress(station)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <IconTile icon={HeartPulse} tone="primary" />
+      <View style={styles.content}>
+        <Row justify="space-between" align="flex-start">
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {station.name}
+          </Text>
+          {position && <DistancePill from={position} to={station} />}
+        </Row>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {station.address}
+        </Text>
+        {station.hours !== '' && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {station.hours}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  pressed: { opacity: 0.6 },
+  content: { flex: 1 },
+  name: { flexShrink: 1, alignSelf: 'center' },
+}));
