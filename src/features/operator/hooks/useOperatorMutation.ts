@@ -1,0 +1,25 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type { ApiClient } from '../../../services/api/client';
+import type { ApiError } from '../../../services/api/ApiError';
+import { useApi } from '../../../services/api/useApi';
+import { invalidateRoots, type QueryRoot } from '../../../services/query/queryRoots';
+
+/**
+ * A console write. Afterwards it refreshes the console and `memberRoots`, the member screens that
+ * show the same data. It also does so after a failure, which may mean that the data has changed.
+ */
+export function useOperatorMutation<Input, Result>(
+  send: (api: ApiClient, input: Input) => Promise<Result>,
+  memberRoots: QueryRoot[],
+): UseMutationResult<Result, ApiError, Input> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => send(api, input),
+    onSettled: () => {
+      invalidateRoots(queryClient, ['operator', ...memberRoots]);
+    },
+    // A result may hold a station's key, which must not outlive its screen.
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,9 @@
+export { AuditLogScreen } from './screens/AuditLogScreen';
+export { GiftFormScreen } from './screens/GiftFormScreen';
+export { GiftListScreen } from './screens/GiftListScreen';
+export { MissionFormScreen } from './screens/MissionFormScreen';
+export { MissionListScreen } from './screens/MissionListScreen';
+export { OperatorConsoleScreen } from './screens/OperatorConsoleScreen';
+export { RedemptionQueueScreen } from './screens/RedemptionQueueScreen';
+export { StationFormScreen } from './screens/StationFormScreen';
+export { StationListScreen } from './screens/StationListScreen';
