@@ -5,7 +5,13 @@ import { requestGift } from './support/redemptions';
 
 const WEIGHT_ITEMS = [{ type: 'weight' as const, value: 70, unit: 'kg' }];
 
-test('a new station shows a key once, and that key uploads', async ({ page, app, member, operator, backend }) => {
+test('a new station shows a key once, and that key uploads', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   await app.open(operator);
   await app.navigate('OperatorStations');
   await page.getByRole('button', { name: 'Add station' }).first().click();
@@ -18,7 +24,9 @@ test('a new station shows a key once, and that key uploads', async ({ page, app,
 
   const apiKey = await page.getByTestId('station-key').innerText();
   const { items } = await operator.api.get('/operator/stations');
-  expect(items).toMatchObject([{ lat: 37.5648, lng: 126.9812, metrics: ['systolic', 'diastolic'] }]);
+  expect(items).toMatchObject([
+    { lat: 37.5648, lng: 126.9812, metrics: ['systolic', 'diastolic'] },
+  ]);
   await new StandInStation(backend.apiUrl, { ...items[0], apiKey }).uploadFor(member, WEIGHT_ITEMS);
   await page.getByRole('button', { name: 'I’ve saved the key' }).click();
   await expect(page.getByRole('button', { name: /Hanbit Library/ })).toBeVisible();
@@ -26,7 +34,13 @@ test('a new station shows a key once, and that key uploads', async ({ page, app,
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(apiKey);
 });
 
-test('replacing a key revokes the previous one', async ({ page, app, member, operator, station }) => {
+test('replacing a key revokes the previous one', async ({
+  page,
+  app,
+  member,
+  operator,
+  station,
+}) => {
   await station.uploadFor(member, WEIGHT_ITEMS);
   await app.open(operator);
   await app.navigate('OperatorStations');
@@ -36,10 +50,18 @@ test('replacing a key revokes the previous one', async ({ page, app, member, ope
   await page.getByRole('button', { name: 'Replace key' }).click();
 
   await expect(page.getByText('This key is shown only once')).toBeVisible();
-  await expect(station.uploadFor(member, WEIGHT_ITEMS)).rejects.toMatchObject({ code: 'station_key_invalid' });
+  await expect(station.uploadFor(member, WEIGHT_ITEMS)).rejects.toMatchObject({
+    code: 'station_key_invalid',
+  });
 });
 
-test('a station is deactivated after a confirmation, and reactivated', async ({ page, app, member, operator, backend }) => {
+test('a station is deactivated after a confirmation, and reactivated', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   await backend.createStation();
   await app.open(operator);
   await app.navigate('OperatorStations');
@@ -85,7 +107,12 @@ test('scrolling loads the following pages', async ({ page, app, operator, backen
   }).toPass({ intervals: [100] });
 });
 
-test('an unreachable water goal is refused beside its field, then saved once corrected', async ({ page, app, member, operator }) => {
+test('an unreachable water goal is refused beside its field, then saved once corrected', async ({
+  page,
+  app,
+  member,
+  operator,
+}) => {
   await app.open(operator);
   await app.navigate('OperatorMissionForm');
   await page.getByLabel('Title in Korean').fill('물 8잔 마시기');
@@ -109,7 +136,13 @@ test('an unreachable water goal is refused beside its field, then saved once cor
   ]);
 });
 
-test('a stock change does not overwrite a redemption made meanwhile', async ({ page, app, member, operator, backend }) => {
+test('a stock change does not overwrite a redemption made meanwhile', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   const redemption = await requestGift(backend, member, { stock: 10 });
   await app.open(operator);
   await app.navigate('OperatorGifts');
@@ -122,7 +155,12 @@ test('a stock change does not overwrite a redemption made meanwhile', async ({ p
   await expect(page.getByText('15 in stock')).toBeVisible();
 });
 
-test('removing more than the stock is refused beside its field', async ({ page, app, operator, backend }) => {
+test('removing more than the stock is refused beside its field', async ({
+  page,
+  app,
+  operator,
+  backend,
+}) => {
   const gift = await backend.createGift({ stock: 3 });
   await app.open(operator);
   await app.navigate('OperatorGiftForm', { gift });
@@ -146,7 +184,9 @@ test('a new gift appears in the list and in the audit log', async ({ page, app, 
 
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByRole('button', { name: /Cinema ticket.*Culture.*6,000 P.*Sold out/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Cinema ticket.*Culture.*6,000 P.*Sold out/ }),
+  ).toBeVisible();
   await app.navigate('OperatorAuditLog');
   await expect(page.getByText('Gift added')).toContainText(operator.email);
 });

@@ -1,7 +1,13 @@
 import { requestGift } from './support/redemptions';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 9: cancelled redemption, through the console', async ({ page, app, member, operator, backend }) => {
+test('acceptance check 9: cancelled redemption, through the console', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   await requestGift(backend, member, { cost: 1000, stock: 10 });
   await app.open(operator);
   await app.navigate('Settings');
@@ -23,7 +29,13 @@ test('acceptance check 9: cancelled redemption, through the console', async ({ p
   ]);
 });
 
-test('the queue shows the oldest request first', async ({ page, app, member, operator, backend }) => {
+test('the queue shows the oldest request first', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   await requestGift(backend, member, { name: { ko: '첫째', en: 'Gift one' } });
   await requestGift(backend, member, { name: { ko: '둘째', en: 'Gift two' } });
   await app.open(operator);
@@ -33,7 +45,13 @@ test('the queue shows the oldest request first', async ({ page, app, member, ope
   await expect(page.getByText(/^Gift (one|two)$/)).toHaveText(['Gift one', 'Gift two']);
 });
 
-test('a note survives closing its sheet, and reaches the member', async ({ page, app, member, operator, backend }) => {
+test('a note survives closing its sheet, and reaches the member', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   await requestGift(backend, member);
   await app.open(operator);
   await app.navigate('OperatorRedemptions');
@@ -50,7 +68,13 @@ test('a note survives closing its sheet, and reaches the member', async ({ page,
   ]);
 });
 
-test('a request that another operator handled says so and leaves the queue', async ({ page, app, member, operator, backend }) => {
+test('a request that another operator handled says so and leaves the queue', async ({
+  page,
+  app,
+  member,
+  operator,
+  backend,
+}) => {
   const { id } = await requestGift(backend, member);
   const otherOperator = await backend.createOperator();
   await app.open(operator);

@@ -31,7 +31,10 @@ export function FakeMapView({
   onRegionChange,
 }: MapViewProps): ReactElement {
   const windowSize = useWindowDimensions();
-  const [{ width, height }, setSize] = useState({ width: windowSize.width, height: windowSize.height });
+  const [{ width, height }, setSize] = useState({
+    width: windowSize.width,
+    height: windowSize.height,
+  });
   const frame = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
   const [camera, setCamera] = useState(() => fitCamera(initialRegion, frame));
   const region = useMemo(() => computeRegion(camera, frame), [camera, frame]);
@@ -46,7 +49,9 @@ export function FakeMapView({
       Gesture.Simultaneous(
         Gesture.Pan()
           .runOnJS(true)
-          .onChange(event => setCamera(current => panCamera(current, event.changeX, event.changeY))),
+          .onChange(event =>
+            setCamera(current => panCamera(current, event.changeX, event.changeY)),
+          ),
         Gesture.Pinch()
           .runOnJS(true)
           .onChange(event => setCamera(current => zoomCamera(current, event.scaleChange))),
@@ -87,8 +92,15 @@ export function FakeMapView({
           </View>
         )}
         {visibleMarkers.map(marker => (
-          <View key={marker.id} style={[styles.anchor, computePosition(marker), { zIndex: marker.zIndex }]}>
-            <Pressable role="button" aria-label={marker.accessibilityLabel} onPress={marker.onPress}>
+          <View
+            key={marker.id}
+            style={[styles.anchor, computePosition(marker), { zIndex: marker.zIndex }]}
+          >
+            <Pressable
+              role="button"
+              aria-label={marker.accessibilityLabel}
+              onPress={marker.onPress}
+            >
               {marker.content}
             </Pressable>
           </View>
@@ -100,7 +112,13 @@ export function FakeMapView({
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  anchor: { position: 'absolute', width: 0, height: 0, alignItems: 'center', justifyContent: 'center' },
+  anchor: {
+    position: 'absolute',
+    width: 0,
+    height: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   userDot: {
     width: 18,
     height: 18,

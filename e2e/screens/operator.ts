@@ -6,9 +6,16 @@ import { defineScenarios, type Scenario } from '../support/scenarios';
 
 type Context = Parameters<Scenario>[0];
 
-const CINEMA_TICKET = { name: { ko: '영화 관람권', en: 'Cinema ticket' }, category: 'culture', cost: 6000 } as const;
+const CINEMA_TICKET = {
+  name: { ko: '영화 관람권', en: 'Cinema ticket' },
+  category: 'culture',
+  cost: 6000,
+} as const;
 
-async function openRoute({ app, operator }: Context, name: keyof RootStackParamList): Promise<void> {
+async function openRoute(
+  { app, operator }: Context,
+  name: keyof RootStackParamList,
+): Promise<void> {
   await app.open(operator);
   await app.navigate(name);
 }
@@ -29,7 +36,7 @@ async function openQueue(context: Context): Promise<void> {
 }
 
 async function openStationForm(context: Context): Promise<void> {
-  await context.station.uploadFor(context.member, createItems(READINGS.normal));
+  await context.station.uploadFor(context.member, createItems(READINGS.checkup));
   await openRoute(context, 'OperatorStations');
   await pressButton(context, context.app.t('operator:active'));
   await waitForText(context, context.app.t('operator:stations.lastUpload'));
@@ -52,7 +59,9 @@ export const scenarios = defineScenarios({
   'queue-fulfil': async context => {
     await openQueue(context);
     await pressButton(context, context.app.t('operator:redemptions.fulfill.action'));
-    await context.page.getByLabel(context.app.t('operator:redemptions.fulfill.note')).fill('8809-1204-5531');
+    await context.page
+      .getByLabel(context.app.t('operator:redemptions.fulfill.note'))
+      .fill('8809-1204-5531');
   },
 
   'queue-cancel': async context => {
@@ -64,14 +73,17 @@ export const scenarios = defineScenarios({
   'queue-fulfilled': async context => {
     const { page, app, operator, backend, member } = context;
     const { id } = await requestGift(backend, member, CINEMA_TICKET);
-    await operator.api.post('/operator/redemptions/{id}/fulfill', { path: { id }, body: { fulfillmentNote: '8809-1204-5531' } });
+    await operator.api.post('/operator/redemptions/{id}/fulfill', {
+      path: { id },
+      body: { fulfillmentNote: '8809-1204-5531' },
+    });
     await openRoute(context, 'OperatorRedemptions');
     await page.getByRole('tab', { name: app.t('operator:redemptions.statuses.fulfilled') }).click();
     await waitForText(context, '8809-1204-5531');
   },
 
   stations: async context => {
-    await context.station.uploadFor(context.member, createItems(READINGS.normal));
+    await context.station.uploadFor(context.member, createItems(READINGS.checkup));
     for (const [index, station] of generateStations(8).slice(3).entries()) {
       await context.backend.createStation({ ...station, active: index !== 0 });
     }
@@ -117,7 +129,11 @@ export const scenarios = defineScenarios({
   missions: async context => {
     const { backend } = context;
     await backend.createMission();
-    await backend.createMission({ title: { ko: '물 8잔 마시기', en: 'Drink 8 glasses' }, kind: 'water', target: 8 });
+    await backend.createMission({
+      title: { ko: '물 8잔 마시기', en: 'Drink 8 glasses' },
+      kind: 'water',
+      target: 8,
+    });
     await backend.grantPoints(context.member, 200);
     await openRoute(context, 'OperatorMissions');
     await waitForText(context, context.app.t('operator:inactive'));

@@ -13,7 +13,9 @@ async function openTab({ app, member }: Context): Promise<void> {
 /** Serves the seed's stations without creating each of them. */
 async function openSeededTab(context: Context): Promise<void> {
   const { page, backend } = context;
-  await page.route(`${backend.apiUrl}/stations`, route => route.fulfill({ json: { items: STATIONS, nextCursor: null } }));
+  await page.route(`${backend.apiUrl}/stations`, route =>
+    route.fulfill({ json: { items: STATIONS, nextCursor: null } }),
+  );
   await openTab(context);
   await page.getByText(context.app.t('stations:stationCount', { count: 300 })).waitFor();
 }

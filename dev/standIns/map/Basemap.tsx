@@ -56,7 +56,13 @@ export const Basemap = memo(({ camera, frame, isDark }: BasemapProps): ReactElem
           </G>
         ))}
         {grids.map(({ spacing, roadPath, roadWidth, opacity }) => (
-          <Path key={spacing} d={roadPath} stroke={palette.road} strokeWidth={roadWidth} opacity={opacity} />
+          <Path
+            key={spacing}
+            d={roadPath}
+            stroke={palette.road}
+            strokeWidth={roadWidth}
+            opacity={opacity}
+          />
         ))}
         {RIVERS.map(({ width, points }) => (
           <Path

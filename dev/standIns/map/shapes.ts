@@ -132,6 +132,7 @@ function createGrid(camera: Camera, frame: Frame, spacing: number): Grid {
 /** Made-up roads and parks, so that every zoom shows movement and scale without map tiles. */
 export function createGrids(camera: Camera, frame: Frame): Grid[] {
   return GRID_SPACINGS.filter(
-    spacing => spacing * camera.scale >= MIN_GRID_PIXELS && spacing * camera.scale <= MAX_GRID_PIXELS,
+    spacing =>
+      spacing * camera.scale >= MIN_GRID_PIXELS && spacing * camera.scale <= MAX_GRID_PIXELS,
   ).map(spacing => createGrid(camera, frame, spacing));
 }

@@ -39,7 +39,8 @@ export const operator = {
     lat: 'Latitude',
     lng: 'Longitude',
     locate: 'Use my location',
-    locateFailed: 'We couldn’t get your location. Type the coordinates, or allow location in Settings.',
+    locateFailed:
+      'We couldn’t get your location. Type the coordinates, or allow location in Settings.',
     metrics: 'Measurements',
     activeHint: 'Shown on the map and able to upload',
     deactivation:
@@ -149,8 +150,14 @@ export const operator = {
     alreadyHandled: 'Someone else has already handled this request. We’ve refreshed the queue.',
     empty: {
       requested: { title: 'All caught up', message: 'New requests appear here, oldest first.' },
-      fulfilled: { title: 'Nothing fulfilled yet', message: 'Fulfilled requests appear here with their notes.' },
-      cancelled: { title: 'Nothing cancelled', message: 'Requests that an operator or a member cancels appear here.' },
+      fulfilled: {
+        title: 'Nothing fulfilled yet',
+        message: 'Fulfilled requests appear here with their notes.',
+      },
+      cancelled: {
+        title: 'Nothing cancelled',
+        message: 'Requests that an operator or a member cancels appear here.',
+      },
     },
     fulfill: {
       action: 'Fulfil',

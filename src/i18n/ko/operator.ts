@@ -45,7 +45,8 @@ export const operator: Translation<typeof en> = {
     locateFailed: '위치를 확인하지 못했어요. 좌표를 직접 입력하거나 설정에서 위치를 허용해 주세요.',
     metrics: '측정 항목',
     activeHint: '지도에 표시되고 결과를 전송할 수 있어요',
-    deactivation: '다시 운영할 때까지 지도에서 사라지고 결과를 전송할 수 없어요. 지난 결과는 그대로 남아요.',
+    deactivation:
+      '다시 운영할 때까지 지도에서 사라지고 결과를 전송할 수 없어요. 지난 결과는 그대로 남아요.',
     lastUpload: '마지막 전송',
     uploadedAt: '{{time}} 전송',
     noUploads: '전송 기록 없음',
@@ -103,7 +104,8 @@ export const operator: Translation<typeof en> = {
     targetRefused: '달성할 수 없는 목표예요. 물은 하루에 20잔까지 기록할 수 있어요.',
     points: '보상',
     activeHint: '회원에게 보여요',
-    deactivation: '회원에게 이 미션이 더 이상 보이지 않아요. 이미 달성한 회원은 포인트를 받을 수 있어요.',
+    deactivation:
+      '회원에게 이 미션이 더 이상 보이지 않아요. 이미 달성한 회원은 포인트를 받을 수 있어요.',
   },
   gifts: {
     title: '선물',
@@ -146,8 +148,14 @@ export const operator: Translation<typeof en> = {
     alreadyHandled: '다른 사람이 이미 처리한 신청이에요. 목록을 새로 불러왔어요.',
     empty: {
       requested: { title: '모두 처리했어요', message: '새 신청은 오래된 순서로 여기에 보여요.' },
-      fulfilled: { title: '지급한 선물이 없어요', message: '지급한 신청은 안내 내용과 함께 여기에 보여요.' },
-      cancelled: { title: '취소된 신청이 없어요', message: '운영자나 회원이 취소한 신청이 여기에 보여요.' },
+      fulfilled: {
+        title: '지급한 선물이 없어요',
+        message: '지급한 신청은 안내 내용과 함께 여기에 보여요.',
+      },
+      cancelled: {
+        title: '취소된 신청이 없어요',
+        message: '운영자나 회원이 취소한 신청이 여기에 보여요.',
+      },
     },
     fulfill: {
       action: '지급하기',

@@ -32,10 +32,28 @@ export function CoordinateFields({ form }: CoordinateFieldsProps): ReactElement 
   return (
     <>
       <Row gap={spacing.md} align="flex-start">
-        <FormTextField control={form.control} name="lat" label={t('stations.lat')} keyboardType="decimal-pad" containerStyle={styles.field} />
-        <FormTextField control={form.control} name="lng" label={t('stations.lng')} keyboardType="decimal-pad" containerStyle={styles.field} />
+        <FormTextField
+          control={form.control}
+          name="lat"
+          label={t('stations.lat')}
+          keyboardType="decimal-pad"
+          containerStyle={styles.field}
+        />
+        <FormTextField
+          control={form.control}
+          name="lng"
+          label={t('stations.lng')}
+          keyboardType="decimal-pad"
+          containerStyle={styles.field}
+        />
       </Row>
-      <Button variant="secondary" size="small" icon={LocateFixed} label={t('stations.locate')} onPress={fillCoordinates} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon={LocateFixed}
+        label={t('stations.locate')}
+        onPress={fillCoordinates}
+      />
     </>
   );
 }

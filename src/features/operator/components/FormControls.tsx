@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup, SegmentedTabs, SwitchRow, Text } from '../../../components';
@@ -10,7 +15,13 @@ interface FieldProps<Values extends FieldValues, Output, Value> {
   name: FieldPathByValue<Values, Value>;
 }
 
-export function LabeledField({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function LabeledField({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -31,7 +42,12 @@ export function SegmentedField<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return (
     <LabeledField label={label}>
-      <SegmentedTabs accessibilityLabel={label} options={options} value={field.value} onChange={field.onChange} />
+      <SegmentedTabs
+        accessibilityLabel={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </LabeledField>
   );
 }
@@ -45,7 +61,12 @@ export function ActiveField<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return (
     <ListGroup>
-      <SwitchRow title={t('active')} subtitle={description} value={field.value} onValueChange={field.onChange} />
+      <SwitchRow
+        title={t('active')}
+        subtitle={description}
+        value={field.value}
+        onValueChange={field.onChange}
+      />
     </ListGroup>
   );
 }

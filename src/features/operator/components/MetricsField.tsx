@@ -33,7 +33,8 @@ export function MetricsField({ control }: MetricsFieldProps): ReactElement {
     <LabeledField label={t('stations.metrics')}>
       <ChipGroup>
         {OPTIONS.map(option => {
-          const types: MeasurementType[] = option === 'bloodPressure' ? ['systolic', 'diastolic'] : [option];
+          const types: MeasurementType[] =
+            option === 'bloodPressure' ? ['systolic', 'diastolic'] : [option];
           const otherTypes = field.value.filter(type => !types.includes(type));
           const isSelected = otherTypes.length < field.value.length;
           return (

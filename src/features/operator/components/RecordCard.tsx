@@ -1,9 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconTile, Row, Text, type IconComponent } from '../../../components';
+import { Card, Icon, IconTile, Row, Text, type IconComponent } from '../../../components';
 import { spacing, type Tone } from '../../../constants/theme';
-import { useTheme } from '../../../hooks/useTheme';
 
 interface RecordCardProps {
   icon: IconComponent;
@@ -15,8 +14,15 @@ interface RecordCardProps {
   children?: ReactNode;
 }
 
-export function RecordCard({ icon, tone, title, subtitle, pills, onPress, children }: RecordCardProps): ReactElement {
-  const { colors } = useTheme();
+export function RecordCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  pills,
+  onPress,
+  children,
+}: RecordCardProps): ReactElement {
   return (
     <Card onPress={onPress}>
       <Row gap={spacing.md}>
@@ -27,7 +33,7 @@ export function RecordCard({ icon, tone, title, subtitle, pills, onPress, childr
             {subtitle}
           </Text>
         </View>
-        {onPress && <ChevronRight size={20} color={colors.muted} />}
+        {onPress && <Icon icon={ChevronRight} color="muted" />}
       </Row>
       {pills && (
         <Row wrap gap={6}>

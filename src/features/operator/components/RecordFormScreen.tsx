@@ -92,7 +92,7 @@ export function RecordFormScreen<Values extends FieldValues, Input extends { act
         onConfirm={form.handleSubmit(saveRecord)}
         onClose={() => setIsConfirming(false)}
       />
-      <DiscardGuard isDirty={isDirty && !mutation.isSuccess} />
+      <DiscardGuard hasChanges={isDirty && !mutation.isSuccess} />
     </Screen>
   );
 }

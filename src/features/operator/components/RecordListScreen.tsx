@@ -42,7 +42,11 @@ export function RecordListScreen<Item extends { id: string }>({
     <Screen scrollable={false} header={<StackHeader title={title} actions={addButton} />}>
       <View style={styles.controls}>
         {tabs}
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder={searchPlaceholder} />
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={searchPlaceholder}
+        />
       </View>
       <PaginatedList
         query={query}
@@ -51,7 +55,11 @@ export function RecordListScreen<Item extends { id: string }>({
         renderItem={({ item }) => renderItem(item)}
         empty={
           searchText.trim() ? (
-            <EmptyState icon={SearchX} title={t('noMatches.title')} message={t('noMatches.message')} />
+            <EmptyState
+              icon={SearchX}
+              title={t('noMatches.title')}
+              message={t('noMatches.message')}
+            />
           ) : (
             <EmptyState {...empty} action={addAction && { ...addAction, icon: Plus }} />
           )

@@ -8,7 +8,11 @@ import { limits } from '../../../services/api/limits.gen';
 import type { RedemptionActionState } from '../hooks/useRedemptionAction';
 import { createTextSchema } from '../utils/fieldSchemas';
 
-export function RedemptionActionSheet({ state }: { state: RedemptionActionState }): ReactElement | null {
+export function RedemptionActionSheet({
+  state,
+}: {
+  state: RedemptionActionState;
+}): ReactElement | null {
   const { t } = useTranslation('operator');
   const format = useFormatters();
   if (!state.action) {

@@ -22,7 +22,11 @@ interface RedemptionCardProps {
   onCancel: () => void;
 }
 
-export function RedemptionCard({ redemption, onFulfill, onCancel }: RedemptionCardProps): ReactElement {
+export function RedemptionCard({
+  redemption,
+  onFulfill,
+  onCancel,
+}: RedemptionCardProps): ReactElement {
   const { t } = useTranslation('operator');
   const format = useFormatters();
   const { status, fulfilledAt, cancelledAt, createdAt, fulfillmentNote } = redemption;
@@ -34,7 +38,10 @@ export function RedemptionCard({ redemption, onFulfill, onCancel }: RedemptionCa
       pills={
         <>
           <Pill tone="points" label={format.points(redemption.cost)} />
-          <Pill {...STATUS_STYLES[status]} label={format.dateTime(fulfilledAt ?? cancelledAt ?? createdAt)} />
+          <Pill
+            {...STATUS_STYLES[status]}
+            label={format.dateTime(fulfilledAt ?? cancelledAt ?? createdAt)}
+          />
         </>
       }
     >
@@ -45,8 +52,21 @@ export function RedemptionCard({ redemption, onFulfill, onCancel }: RedemptionCa
       )}
       {status === 'requested' && (
         <Row wrap>
-          <Button variant="neutral" size="small" label={t('redemptions.cancel.action')} onPress={onCancel} style={styles.action} />
-          <Button variant="secondary" size="small" icon={Check} label={t('redemptions.fulfill.action')} onPress={onFulfill} style={styles.action} />
+          <Button
+            variant="neutral"
+            size="small"
+            label={t('redemptions.cancel.action')}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Check}
+            label={t('redemptions.fulfill.action')}
+            onPress={onFulfill}
+            style={styles.action}
+          />
         </Row>
       )}
     </RecordCard>

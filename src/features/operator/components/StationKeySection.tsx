@@ -32,7 +32,9 @@ export function StationKeySection({ station }: { station: OperatorStation }): Re
           icon={CloudUpload}
           tone="primary"
           title={t('stations.lastUpload')}
-          subtitle={station.lastUploadAt ? format.dateTime(station.lastUploadAt) : t('stations.noUploads')}
+          subtitle={
+            station.lastUploadAt ? format.dateTime(station.lastUploadAt) : t('stations.noUploads')
+          }
         />
         <ListRow
           icon={KeyRound}
@@ -52,11 +54,12 @@ export function StationKeySection({ station }: { station: OperatorStation }): Re
         loading={issuance.isPending}
         error={issuance.error}
         onConfirm={() => issuance.mutate(station.id, { onSuccess: () => setIsConfirming(false) })}
-        // Closing during the request would revoke the old key without showing the new one.
-        onClose={() => setIsConfirming(issuance.isPending)}
+        onClose={() => setIsConfirming(false)}
         onHidden={showIssuedKey}
       />
-      {issuedStation && <StationKeySheet station={issuedStation} onHidden={() => setIssuedStation(undefined)} />}
+      {issuedStation && (
+        <StationKeySheet station={issuedStation} onHidden={() => setIssuedStation(undefined)} />
+      )}
     </>
   );
 }

@@ -41,7 +41,12 @@ export function StationKeySheet({ station, onHidden }: StationKeySheetProps): Re
       onHidden={onHidden}
       footer={<Button label={t('key.done')} onPress={() => setIsVisible(false)} />}
     >
-      <Notice tone="warning" icon={KeyRound} title={t('key.shownOnce')} message={t('key.shownOnceMessage')} />
+      <Notice
+        tone="warning"
+        icon={KeyRound}
+        title={t('key.shownOnce')}
+        message={t('key.shownOnceMessage')}
+      />
       {credentials.map(({ label, value, testID }) => (
         <View key={testID} style={styles.credential}>
           <View style={styles.text}>
@@ -55,7 +60,9 @@ export function StationKeySheet({ station, onHidden }: StationKeySheetProps): Re
           <IconButton
             icon={copiedValue === value ? Check : Copy}
             tone={copiedValue === value ? 'success' : 'primary'}
-            accessibilityLabel={copiedValue === value ? t('common:copied') : t('key.copy', { label })}
+            accessibilityLabel={
+              copiedValue === value ? t('common:copied') : t('key.copy', { label })
+            }
             onPress={() => copyValue(value)}
           />
         </View>

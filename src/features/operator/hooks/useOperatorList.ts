@@ -20,7 +20,11 @@ export interface OperatorList<Item> {
 }
 
 /** A paginated list that the server searches. Operator data is never written to the phone. */
-export function useOperatorList<Item>({ name, fetchPage, status }: ListOptions<Item>): OperatorList<Item> {
+export function useOperatorList<Item>({
+  name,
+  fetchPage,
+  status,
+}: ListOptions<Item>): OperatorList<Item> {
   const api = useApi();
   const [searchText, setSearchText] = useState('');
   const [appliedText, setAppliedText] = useState('');
@@ -33,7 +37,10 @@ export function useOperatorList<Item>({ name, fetchPage, status }: ListOptions<I
   const query = useInfiniteQuery({
     queryKey: ['operator', name, { status, appliedText }],
     queryFn: ({ pageParam, signal }) =>
-      fetchPage(api, { query: { query: appliedText || undefined, cursor: pageParam, status }, signal }),
+      fetchPage(api, {
+        query: { query: appliedText || undefined, cursor: pageParam, status },
+        signal,
+      }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor ?? undefined,
     select: ({ pages }) => pages.flatMap(page => page.items),

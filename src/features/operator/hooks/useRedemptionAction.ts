@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { hasErrorCode, type ApiError } from '../../../services/api/ApiError';
 import type { ApiClient } from '../../../services/api/client';
-import { cancelRedemption, fulfillRedemption, type OperatorRedemption } from '../service/operatorService';
+import {
+  cancelRedemption,
+  fulfillRedemption,
+  type OperatorRedemption,
+} from '../service/operatorService';
 import { useOperatorMutation } from './useOperatorMutation';
 
 export interface RedemptionAction {
@@ -25,7 +29,10 @@ export interface RedemptionActionState {
   confirmAction: () => void;
 }
 
-function sendAction(api: ApiClient, { type, redemption, note }: RedemptionAction & { note: string }) {
+function sendAction(
+  api: ApiClient,
+  { type, redemption, note }: RedemptionAction & { note: string },
+) {
   return type === 'fulfill'
     ? fulfillRedemption(api, redemption.id, { fulfillmentNote: note.trim() })
     : cancelRedemption(api, redemption.id);
@@ -38,7 +45,13 @@ export function useRedemptionAction(): RedemptionActionState {
   const [isOpen, setIsOpen] = useState(false);
   const [notesById, setNotesById] = useState<Record<string, string>>({});
   // An operator is also a member, and may be handling a redemption of their own.
-  const mutation = useOperatorMutation(sendAction, ['gifts', 'redemptions', 'pointEntries', 'me', 'home']);
+  const mutation = useOperatorMutation(sendAction, [
+    'gifts',
+    'redemptions',
+    'pointEntries',
+    'me',
+    'home',
+  ]);
   const id = action?.redemption.id ?? '';
   const note = notesById[id] ?? '';
 
@@ -59,7 +72,8 @@ export function useRedemptionAction(): RedemptionActionState {
     mutation.mutate(
       { ...action, note },
       {
-        onSuccess: () => finishAction({ tone: 'success', message: t(`redemptions.${action.type}.done`) }),
+        onSuccess: () =>
+          finishAction({ tone: 'success', message: t(`redemptions.${action.type}.done`) }),
         onError: error => {
           // `not_found` means that the member deleted their account, which cancels the request.
           if (hasErrorCode(error, 'redemption_not_pending') || hasErrorCode(error, 'not_found')) {

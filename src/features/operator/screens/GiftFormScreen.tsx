@@ -9,7 +9,12 @@ import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveGift, type GiftInput } from '../service/operatorService';
-import { createGiftSchema, createGiftValues, GIFT_CATEGORIES, STOCK_DIRECTIONS } from '../utils/giftForm';
+import {
+  createGiftSchema,
+  createGiftValues,
+  GIFT_CATEGORIES,
+  STOCK_DIRECTIONS,
+} from '../utils/giftForm';
 
 export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): ReactElement {
   const gift = route.params?.gift;
@@ -20,7 +25,10 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
   });
   const { control } = form;
   const { field: categoryField } = useController({ control, name: 'category' });
-  const mutation = useOperatorMutation((api, input: GiftInput) => saveGift(api, gift, input), ['gifts']);
+  const mutation = useOperatorMutation(
+    (api, input: GiftInput) => saveGift(api, gift, input),
+    ['gifts'],
+  );
   useLeaveAfterSave(mutation.isSuccess);
 
   return (
@@ -40,6 +48,7 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
             {GIFT_CATEGORIES.map(category => (
               <Chip
                 key={category}
+                role="radio"
                 label={t(`gifts.categories.${category}`)}
                 selected={categoryField.value === category}
                 onPress={() => categoryField.onChange(category)}
@@ -47,7 +56,13 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
             ))}
           </ChipGroup>
         </LabeledField>
-        <FormTextField control={control} name="cost" label={t('gifts.cost')} suffix={t('pointUnit')} keyboardType="number-pad" />
+        <FormTextField
+          control={control}
+          name="cost"
+          label={t('gifts.cost')}
+          suffix={t('pointUnit')}
+          keyboardType="number-pad"
+        />
       </Card>
       <Card>
         {gift && (
@@ -55,7 +70,10 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
             control={control}
             name="stockDirection"
             label={t('gifts.currentStock', { stock: gift.stock })}
-            options={STOCK_DIRECTIONS.map(value => ({ value, label: t(`gifts.stockDirections.${value}`) }))}
+            options={STOCK_DIRECTIONS.map(value => ({
+              value,
+              label: t(`gifts.stockDirections.${value}`),
+            }))}
           />
         )}
         <FormTextField

@@ -10,7 +10,12 @@ import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveMission } from '../service/operatorService';
-import { createMissionSchema, createMissionValues, MISSION_KINDS, MISSION_PERIODS } from '../utils/missionForm';
+import {
+  createMissionSchema,
+  createMissionValues,
+  MISSION_KINDS,
+  MISSION_PERIODS,
+} from '../utils/missionForm';
 
 export function MissionFormScreen({ route }: RootScreenProps<'OperatorMissionForm'>): ReactElement {
   const mission = route.params?.mission;
@@ -58,7 +63,10 @@ export function MissionFormScreen({ route }: RootScreenProps<'OperatorMissionFor
               control={control}
               name="period"
               label={t('missions.period')}
-              options={MISSION_PERIODS.map(value => ({ value, label: t(`missions.periods.${value}`) }))}
+              options={MISSION_PERIODS.map(value => ({
+                value,
+                label: t(`missions.periods.${value}`),
+              }))}
             />
           </>
         )}
@@ -75,7 +83,13 @@ export function MissionFormScreen({ route }: RootScreenProps<'OperatorMissionFor
           hint={t(`missions.targetHints.${kind}`)}
           keyboardType="number-pad"
         />
-        <FormTextField control={control} name="points" label={t('missions.points')} suffix={t('pointUnit')} keyboardType="number-pad" />
+        <FormTextField
+          control={control}
+          name="points"
+          label={t('missions.points')}
+          suffix={t('pointUnit')}
+          keyboardType="number-pad"
+        />
       </Card>
       <ActiveField control={control} name="active" description={t('missions.activeHint')} />
     </RecordFormScreen>

@@ -11,7 +11,9 @@ import { RecordListScreen } from '../components/RecordListScreen';
 import { useOperatorList } from '../hooks/useOperatorList';
 import { pageFetchers } from '../service/operatorService';
 
-export function MissionListScreen({ navigation }: RootScreenProps<'OperatorMissions'>): ReactElement {
+export function MissionListScreen({
+  navigation,
+}: RootScreenProps<'OperatorMissions'>): ReactElement {
   const { t } = useTranslation('operator');
   const format = useFormatters();
   const list = useOperatorList({ name: 'missions', fetchPage: pageFetchers.missions });
@@ -21,7 +23,10 @@ export function MissionListScreen({ navigation }: RootScreenProps<'OperatorMissi
       searchPlaceholder={t('missions.search')}
       list={list}
       empty={{ icon: Target, title: t('missions.emptyTitle'), message: t('missions.emptyMessage') }}
-      addAction={{ label: t('missions.add'), onPress: () => navigation.navigate('OperatorMissionForm') }}
+      addAction={{
+        label: t('missions.add'),
+        onPress: () => navigation.navigate('OperatorMissionForm'),
+      }}
       renderItem={mission => (
         <RecordCard
           icon={MISSION_KIND_STYLES[mission.kind].icon}

@@ -31,7 +31,9 @@ const CATALOG_SECTIONS = [
   { name: 'gifts', route: 'OperatorGifts', icon: GiftIcon, tone: 'violet' },
 ] as const;
 
-export function OperatorConsoleScreen({ navigation }: RootScreenProps<'OperatorConsole'>): ReactElement {
+export function OperatorConsoleScreen({
+  navigation,
+}: RootScreenProps<'OperatorConsole'>): ReactElement {
   const { t } = useTranslation('operator');
   const format = useFormatters();
   const { query } = useOperatorList({
@@ -48,16 +50,26 @@ export function OperatorConsoleScreen({ navigation }: RootScreenProps<'OperatorC
     if (!oldestRequest) {
       return t('redemptions.empty.requested.title');
     }
-    return t(query.hasNextPage ? 'console.waitingMore' : 'console.waiting', { total: query.data.length });
+    return t(query.hasNextPage ? 'console.waitingMore' : 'console.waiting', {
+      total: query.data.length,
+    });
   }
 
   return (
-    <Screen header={<StackHeader title={t('console.title')} />} onRefresh={query.refetch} offlineMessage={t('offline')}>
+    <Screen
+      header={<StackHeader title={t('console.title')} />}
+      onRefresh={query.refetch}
+      offlineMessage={t('offline')}
+    >
       <Card>
         <Row gap={spacing.md}>
           <IconTile icon={Inbox} tone="points" size="large" />
           <View style={styles.summary}>
-            {query.isLoading ? <Skeleton width={150} height={28} /> : <Text variant="value">{describeQueue()}</Text>}
+            {query.isLoading ? (
+              <Skeleton width={150} height={28} />
+            ) : (
+              <Text variant="value">{describeQueue()}</Text>
+            )}
             <Text variant="caption" color="muted">
               {oldestRequest
                 ? t('console.oldest', { time: format.relativeTime(oldestRequest.createdAt) })

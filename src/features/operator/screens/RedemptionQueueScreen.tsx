@@ -15,7 +15,11 @@ const STATUSES = ['requested', 'fulfilled', 'cancelled'] as const;
 export function RedemptionQueueScreen(): ReactElement {
   const { t } = useTranslation('operator');
   const [status, setStatus] = useState<Schemas['RedemptionStatus']>('requested');
-  const list = useOperatorList({ name: 'redemptions', fetchPage: pageFetchers.redemptions, status });
+  const list = useOperatorList({
+    name: 'redemptions',
+    fetchPage: pageFetchers.redemptions,
+    status,
+  });
   const actionState = useRedemptionAction();
 
   return (
@@ -46,7 +50,7 @@ export function RedemptionQueueScreen(): ReactElement {
         )}
       />
       <RedemptionActionSheet state={actionState} />
-      <DiscardGuard isDirty={actionState.hasUnsentNotes} />
+      <DiscardGuard hasChanges={actionState.hasUnsentNotes} />
     </>
   );
 }

@@ -16,7 +16,10 @@ import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveStation } from '../service/operatorService';
 import { createStationSchema, createStationValues } from '../utils/stationForm';
 
-export function StationFormScreen({ navigation, route }: RootScreenProps<'OperatorStationForm'>): ReactElement {
+export function StationFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'OperatorStationForm'>): ReactElement {
   const station = route.params?.station;
   const { t } = useTranslation('operator');
   const form = useForm({
@@ -42,7 +45,12 @@ export function StationFormScreen({ navigation, route }: RootScreenProps<'Operat
       {station && <StationKeySection station={station} />}
       <Card>
         <FormTextField control={control} name="name" label={t('stations.name')} />
-        <FormTextField control={control} name="hours" label={t('stations.hours')} hint={t('stations.hoursHint')} />
+        <FormTextField
+          control={control}
+          name="hours"
+          label={t('stations.hours')}
+          hint={t('stations.hoursHint')}
+        />
       </Card>
       <Card>
         <FormTextField control={control} name="address" label={t('stations.address')} />
@@ -52,7 +60,9 @@ export function StationFormScreen({ navigation, route }: RootScreenProps<'Operat
         <MetricsField control={control} />
       </Card>
       <ActiveField control={control} name="active" description={t('stations.activeHint')} />
-      {mutation.data?.apiKey && <StationKeySheet station={mutation.data} onHidden={() => navigation.goBack()} />}
+      {mutation.data?.apiKey && (
+        <StationKeySheet station={mutation.data} onHidden={() => navigation.goBack()} />
+      )}
     </RecordFormScreen>
   );
 }

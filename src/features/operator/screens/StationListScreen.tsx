@@ -12,7 +12,9 @@ import { RecordListScreen } from '../components/RecordListScreen';
 import { useOperatorList } from '../hooks/useOperatorList';
 import { pageFetchers } from '../service/operatorService';
 
-export function StationListScreen({ navigation }: RootScreenProps<'OperatorStations'>): ReactElement {
+export function StationListScreen({
+  navigation,
+}: RootScreenProps<'OperatorStations'>): ReactElement {
   const { t } = useTranslation('operator');
   const format = useFormatters();
   const list = useOperatorList({ name: 'stations', fetchPage: pageFetchers.stations });
@@ -22,7 +24,10 @@ export function StationListScreen({ navigation }: RootScreenProps<'OperatorStati
       searchPlaceholder={t('stations.search')}
       list={list}
       empty={{ icon: MapPin, title: t('stations.emptyTitle'), message: t('stations.emptyMessage') }}
-      addAction={{ label: t('stations.add'), onPress: () => navigation.navigate('OperatorStationForm') }}
+      addAction={{
+        label: t('stations.add'),
+        onPress: () => navigation.navigate('OperatorStationForm'),
+      }}
       renderItem={station => (
         <RecordCard
           icon={MapPin}

@@ -67,7 +67,9 @@ test('an edit sends only the changed fields, and stock as a difference', async (
 
   await pressButton('Save');
 
-  expect(standIns.api.getBodies('PATCH /operator/gifts/{id}')).toEqual([{ cost: 1200, stockDelta: 5 }]);
+  expect(standIns.api.getBodies('PATCH /operator/gifts/{id}')).toEqual([
+    { cost: 1200, stockDelta: 5 },
+  ]);
 });
 
 test('a save that fails offline shows the error and keeps the input', async () => {

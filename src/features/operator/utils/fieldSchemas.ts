@@ -32,16 +32,25 @@ function createNumberSchema(
   message: string,
 ): z.ZodMiniType<number, string> {
   return z.pipe(
-    z.pipe(z.string(), z.transform(text => parseText(text) ?? NaN)),
+    z.pipe(
+      z.string(),
+      z.transform(text => parseText(text) ?? NaN),
+    ),
     z.number(message).check(z.gte(minimum, message), z.lte(maximum, message)),
   );
 }
 
-export function createIntegerSchema(t: Translate, range: NumberLimits): z.ZodMiniType<number, string> {
+export function createIntegerSchema(
+  t: Translate,
+  range: NumberLimits,
+): z.ZodMiniType<number, string> {
   return createNumberSchema(parseInteger, range, t('validation.integer', { ...range }));
 }
 
-export function createDecimalSchema(t: Translate, range: NumberLimits): z.ZodMiniType<number, string> {
+export function createDecimalSchema(
+  t: Translate,
+  range: NumberLimits,
+): z.ZodMiniType<number, string> {
   return createNumberSchema(parseSignedDecimal, range, t('validation.decimal', { ...range }));
 }
 

@@ -41,7 +41,11 @@ test.each([
 test('a station is trimmed and its coordinates become numbers', () => {
   const values = { ...STATION, name: ' City Hall ', lat: '37,5', lng: '-0.25' };
 
-  expect(createStationSchema(t).parse(values)).toMatchObject({ name: 'City Hall', lat: 37.5, lng: -0.25 });
+  expect(createStationSchema(t).parse(values)).toMatchObject({
+    name: 'City Hall',
+    lat: 37.5,
+    lng: -0.25,
+  });
 });
 
 test.each([

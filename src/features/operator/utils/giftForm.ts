@@ -33,7 +33,10 @@ export function createGiftSchema(
     category: z.enum(GIFT_CATEGORIES),
     cost: createIntegerSchema(t, limits.NewGift.cost),
     stock: z.pipe(
-      z.pipe(z.string(), z.transform(text => (!isNew && text.trim() === '' ? '0' : text))),
+      z.pipe(
+        z.string(),
+        z.transform(text => (!isNew && text.trim() === '' ? '0' : text)),
+      ),
       createIntegerSchema(t, limits.NewGift.stock),
     ),
     stockDirection: z.enum(STOCK_DIRECTIONS),

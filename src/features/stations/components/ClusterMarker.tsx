@@ -1,10 +1,9 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components';
+import { Icon, Text } from '../../../components';
 import { MIN_TOUCH_SIZE, radius } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
-import { useTheme } from '../../../hooks/useTheme';
 
 interface ClusterMarkerProps {
   count: number;
@@ -14,18 +13,25 @@ interface ClusterMarkerProps {
 /** A pin for one station, or a count for several. */
 export function ClusterMarker({ count, isSelected }: ClusterMarkerProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isCluster = count > 1;
   return (
-    <View style={[styles.frame, isCluster && styles.clusterFrame, isSelected && styles.selectedFrame]}>
+    <View
+      style={[styles.frame, isCluster && styles.clusterFrame, isSelected && styles.selectedFrame]}
+    >
       {(isCluster || isSelected) && <View style={styles.halo} />}
-      <View style={[styles.disc, isCluster && styles.clusterDisc, isSelected && styles.selectedDisc]}>
+      <View
+        style={[styles.disc, isCluster && styles.clusterDisc, isSelected && styles.selectedDisc]}
+      >
         {isCluster ? (
-          <Text variant={count < 1000 ? 'label' : 'small'} color="onPrimary" allowFontScaling={false}>
+          <Text
+            variant={count < 1000 ? 'label' : 'small'}
+            color="onPrimary"
+            allowFontScaling={false}
+          >
             {count}
           </Text>
         ) : (
-          <HeartPulse size={isSelected ? 26 : 17} color={colors.onPrimary} />
+          <Icon icon={HeartPulse} size={isSelected ? 26 : 17} color="onPrimary" />
         )}
       </View>
     </View>

@@ -3,9 +3,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, useBottomClearance } from '../../../components';
+import { IconButton } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
+import { useBottomClearance } from '../../../hooks/useBottomClearance';
 import type { MapViewProps } from '../../../platform/mapView';
 import { ListPanel } from './ListPanel';
 
@@ -57,13 +58,20 @@ export function MapLayout({
       </View>
       <View
         style={{ marginTop: filterBarTop }}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setFilterBarHeight(layout.height)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setFilterBarHeight(layout.height)
+        }
       >
         {filterBar}
       </View>
       {!isListExpanded && (
         <View style={[styles.locateButton, { bottom: bottom + spacing.lg }]}>
-          <IconButton icon={LocateFixed} tone="primary" accessibilityLabel={t('locate')} onPress={onLocate} />
+          <IconButton
+            icon={LocateFixed}
+            tone="primary"
+            accessibilityLabel={t('locate')}
+            onPress={onLocate}
+          />
         </View>
       )}
       <ListPanel

@@ -3,9 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Row, Text, type IconComponent } from '../../../components';
+import { Icon, Pill, Row, Text, type IconComponent } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { useTheme } from '../../../hooks/useTheme';
 import type { Coordinates } from '../../../platform/location';
 import type { Station } from '../service/stationService';
 import { hasMetricGroup, METRIC_GROUPS } from '../utils/metricGroups';
@@ -16,11 +15,10 @@ interface StationDetailsProps {
   position: Coordinates | null;
 }
 
-function DetailLine({ icon: Icon, text }: { icon: IconComponent; text: string }): ReactElement {
-  const { colors } = useTheme();
+function DetailLine({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
     <Row>
-      <Icon size={18} color={colors.muted} />
+      <Icon icon={icon} size={18} color="muted" />
       <Text color="muted" selectable style={styles.text}>
         {text}
       </Text>
@@ -33,12 +31,11 @@ export function StationDetails({ station, position }: StationDetailsProps): Reac
   return (
     <View style={styles.details}>
       <Row>
-        <Text variant="value" role="heading" style={styles.text}>
-          {station.name}
-        </Text>
+        <View style={styles.text}>
+          <DetailLine icon={MapPin} text={station.address} />
+        </View>
         {position && <DistancePill from={position} to={station} />}
       </Row>
-      <DetailLine icon={MapPin} text={station.address} />
       <DetailLine icon={Clock} text={station.hours || t('hoursUnknown')} />
       <Row wrap gap={6} style={styles.metrics}>
         {METRIC_GROUPS.filter(group => hasMetricGroup(station.metrics, group)).map(group => (

@@ -33,6 +33,7 @@ export function StationFilterBar({
         {[null, ...METRIC_GROUPS].map(metricGroup => (
           <Chip
             key={metricGroup ?? 'all'}
+            role="radio"
             label={metricGroup ? t(`metricGroups.${metricGroup}`) : t('allMetrics')}
             selected={filter.metricGroup === metricGroup}
             onPress={() => onChange({ ...filter, metricGroup })}

@@ -4,9 +4,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState, OfflineBanner, PaginatedList, PermissionNotice } from '../../../components';
-import { spacing } from '../../../constants/theme';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PositionState } from '../hooks/usePosition';
 import type { Station } from '../service/stationService';
 import { StationRow } from './StationRow';
@@ -29,25 +28,31 @@ export function StationList({
   onSelect,
 }: StationListProps): ReactElement {
   const { t } = useTranslation('stations');
+  const isShowingCache = !useIsOnline() && query.data !== undefined;
+  const locationFailure = isFiltered ? null : failure;
   return (
     <PaginatedList
       query={query}
       items={stations}
       keyExtractor={station => station.id}
-      renderItem={({ item }) => <StationRow station={item} position={position} onPress={onSelect} />}
+      renderItem={({ item }) => (
+        <StationRow station={item} position={position} onPress={onSelect} />
+      )}
       gap={0}
       header={
-        <View style={styles.notices}>
-          {query.data && <OfflineBanner />}
-          {failure && !isFiltered && (
-            <PermissionNotice
-              icon={MapPinOff}
-              title={t(`location.${failure}.title`)}
-              message={t(`location.${failure}.message`)}
-              onOpenSettings={openSettings}
-            />
-          )}
-        </View>
+        (isShowingCache || locationFailure) && (
+          <>
+            {isShowingCache && <OfflineBanner />}
+            {locationFailure && (
+              <PermissionNotice
+                icon={MapPinOff}
+                title={t(`location.${locationFailure}.title`)}
+                message={t(`location.${locationFailure}.message`)}
+                onOpenSettings={openSettings}
+              />
+            )}
+          </>
+        )
       }
       empty={
         isFiltered ? (
@@ -64,5 +69,3 @@ export function StationList({
     />
   );
 }
-
-const styles = StyleSheet.create({ notices: { gap: spacing.sm } });

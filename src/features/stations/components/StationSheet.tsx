@@ -22,7 +22,13 @@ interface StationSheetProps {
   onClose: () => void;
 }
 
-function StationActions({ station, onClose }: { station: Station; onClose: () => void }): ReactElement {
+function StationActions({
+  station,
+  onClose,
+}: {
+  station: Station;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('stations');
   const { links } = useDependencies();
   const navigation = useNavigation();
@@ -43,8 +49,19 @@ function StationActions({ station, onClose }: { station: Station; onClose: () =>
 
   return (
     <Row wrap gap={spacing.md}>
-      <Button variant="secondary" icon={Route} label={t('directions')} onPress={showDirections} style={styles.action} />
-      <Button icon={QrCode} label={t('memberCode')} onPress={showMemberCode} style={styles.action} />
+      <Button
+        variant="secondary"
+        icon={Route}
+        label={t('directions')}
+        onPress={showDirections}
+        style={styles.action}
+      />
+      <Button
+        icon={QrCode}
+        label={t('memberCode')}
+        onPress={showMemberCode}
+        style={styles.action}
+      />
     </Row>
   );
 }
@@ -62,7 +79,9 @@ export function StationSheet({
     <Sheet
       visible={visible}
       onClose={onClose}
-      title={station ? undefined : t('sameSite', { count: stations.length })}
+      isBackdropClear
+      testID="station-sheet"
+      title={station ? station.name : t('sameSite', { count: stations.length })}
       footer={station && <StationActions station={station} onClose={onClose} />}
     >
       {station ? (

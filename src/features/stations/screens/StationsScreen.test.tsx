@@ -39,7 +39,9 @@ async function renderScreen(standIns = createStandInsWith()) {
 }
 
 function listRowNames(): string[] {
-  return screen.queryAllByTestId('station-row').map(row => within(row).getAllByText(/./)[0].props.children);
+  return screen
+    .queryAllByTestId('station-row')
+    .map(row => within(row).getAllByText(/./)[0].props.children);
 }
 
 function getMap() {
@@ -70,7 +72,9 @@ test('no request carries the position', async () => {
 
   const requests = standIns.api.requests.filter(({ route }) => route === 'GET /stations');
 
-  expect(requests.map(({ query, body }) => ({ query, body }))).toEqual([{ query: {}, body: undefined }]);
+  expect(requests.map(({ query, body }) => ({ query, body }))).toEqual([
+    { query: {}, body: undefined },
+  ]);
 });
 
 test.each(['blocked', 'requestable'] as const)(

@@ -17,5 +17,7 @@ test('directions open in Kakao Map without Naver Map', async () => {
 
   await openDirections({ canOpenUrl: async () => false, openUrl }, destination);
 
-  expect(openUrl).toHaveBeenCalledWith('https://map.kakao.com/link/to/A%26B%201%EC%B8%B5,37.5,127.25');
+  expect(openUrl).toHaveBeenCalledWith(
+    'https://map.kakao.com/link/to/A%26B%201%EC%B8%B5,37.5,127.25',
+  );
 });
