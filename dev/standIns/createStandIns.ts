@@ -6,6 +6,8 @@ import { FakePushChannel } from '../FakePushChannel';
 import { BrowserPasskeys } from './BrowserPasskeys';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeLocation } from './FakeLocation';
+import { FakeMapView } from './FakeMapView';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
 import { createWebStore, FakeStorage, FakeTokenStore, MemoryStore } from './FakeStorage';
@@ -19,6 +21,7 @@ export interface StandIns extends Dependencies {
   connectivity: FakeConnectivity;
   links: FakeLinks;
   locale: FakeLocale;
+  location: FakeLocation;
   notifications: FakeNotifications;
   permissions: FakePermissions;
   pushChannel: FakePushChannel;
@@ -56,6 +59,8 @@ export function createStandIns({ apiUrl, webStorage, onOpenUrl }: StandInOptions
     httpAdapter: connectivity.wrapAdapter(apiUrl ? axios.getAdapter('xhr') : api.adapter),
     links: new FakeLinks(onOpenUrl),
     locale: new FakeLocale(),
+    location: new FakeLocation(),
+    MapView: FakeMapView,
     notifications: new FakeNotifications(),
     passkeys: new BrowserPasskeys(),
     permissions: new FakePermissions(),

@@ -23,6 +23,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Called after the exit animation; iOS cannot present another modal before that. */
   onHidden?: () => void;
+  /** Leaves what is behind the sheet undimmed, such as the map pin that it describes. */
+  isBackdropClear?: boolean;
   testID?: string;
 }
 
@@ -33,6 +35,7 @@ export function Sheet({
   children,
   footer,
   onHidden,
+  isBackdropClear = false,
   testID,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function Sheet({
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       backdropColor={colors.backdrop}
-      backdropOpacity={0.55}
+      backdropOpacity={isBackdropClear ? 0 : 0.55}
       useNativeDriverForBackdrop
       deviceHeight={frame.height}
       statusBarTranslucent

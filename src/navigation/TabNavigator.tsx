@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../components';
+import { StationsScreen } from '../features/stations';
 import type { TabParamList } from './routes';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -20,7 +21,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={EmptyScreen} />
       <Tab.Screen name="Results" component={EmptyScreen} />
-      <Tab.Screen name="Stations" component={EmptyScreen} />
+      <Tab.Screen name="Stations" component={StationsScreen} />
       <Tab.Screen name="Missions" component={EmptyScreen} />
     </Tab.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '../services/api/types';
 
 export type TabParamList = {
   Home: undefined;
@@ -36,6 +37,14 @@ export type RootStackParamList = {
   DisclaimerText: undefined;
 
   OperatorConsole: undefined;
+  OperatorRedemptions: undefined;
+  OperatorStations: undefined;
+  OperatorStationForm: { station: Schemas['OperatorStation'] } | undefined;
+  OperatorMissions: undefined;
+  OperatorMissionForm: { mission: Schemas['OperatorMission'] } | undefined;
+  OperatorGifts: undefined;
+  OperatorGiftForm: { gift: Schemas['Gift'] } | undefined;
+  OperatorAuditLog: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

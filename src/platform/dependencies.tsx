@@ -7,6 +7,8 @@ import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './datePicker';
 import type { Links } from './links';
 import type { Locale } from './locale';
+import type { LocationProvider } from './location';
+import type { MapViewComponent } from './mapView';
 import type { Notifications } from './notifications';
 import type { Passkeys } from './passkeys';
 import type { Permissions } from './permissions';
@@ -25,6 +27,9 @@ export interface Dependencies {
   httpAdapter: AxiosAdapter;
   links: Links;
   locale: Locale;
+  location: LocationProvider;
+  /** Null on a phone that cannot show a map. */
+  MapView: MapViewComponent | null;
   notifications: Notifications;
   passkeys: Passkeys;
   permissions: Permissions;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LocationControls } from './LocationControls';
 import { LoginControls } from './LoginControls';
 import { NotificationControls } from './NotificationControls';
 import type { ControlProps } from './parts';
@@ -11,6 +12,7 @@ export function ControlsPanel({ standIns }: ControlProps): ReactElement {
       <LoginControls standIns={standIns} />
       <StationControls standIns={standIns} />
       <PhoneControls standIns={standIns} />
+      <LocationControls standIns={standIns} />
       <NotificationControls standIns={standIns} />
     </div>
   );

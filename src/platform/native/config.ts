@@ -1,8 +1,9 @@
+import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import type { AppConfig } from '../config';
 
-// Babel replaces this variable with its value in the build environment.
-declare const process: { env: { JAEDA_API_URL?: string } };
+// Babel replaces these variables with their values in the build environment.
+declare const process: { env: { JAEDA_API_URL?: string; JAEDA_GOOGLE_MAPS_API_KEY?: string } };
 
 const DEVELOPMENT_API_URL = 'http://localhost:8080';
 
@@ -12,4 +13,9 @@ export function readBuildConfig(): AppConfig {
     throw new Error('JAEDA_API_URL must be set when a release bundle is built');
   }
   return { apiUrl, appVersion: version };
+}
+
+/** Google Maps crashes on Android without an API key. Apple Maps needs none. */
+export function canShowMap(): boolean {
+  return Platform.OS === 'ios' || Boolean(process.env.JAEDA_GOOGLE_MAPS_API_KEY);
 }

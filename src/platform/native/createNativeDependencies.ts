@@ -4,11 +4,13 @@ import { Linking, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { WebSocketPushChannel } from '../../services/push/WebSocketPushChannel';
 import type { Dependencies } from '../dependencies';
-import { readBuildConfig } from './config';
+import { canShowMap, readBuildConfig } from './config';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { createKeychain } from './keychain';
 import { locale } from './locale';
+import { nativeLocation } from './location';
+import { NativeMapView } from './NativeMapView';
 import { createNotifications } from './notifications';
 import { passkeys } from './passkeys';
 import { permissions } from './permissions';
@@ -31,6 +33,8 @@ export function createNativeDependencies(): Dependencies {
       openUrl: url => Linking.openURL(url),
     },
     locale,
+    location: nativeLocation,
+    MapView: canShowMap() ? NativeMapView : null,
     notifications: createNotifications(),
     passkeys,
     permissions,
