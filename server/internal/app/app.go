@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"jaeda/internal/clock"
@@ -77,9 +78,16 @@ func (a *App) initialize(ctx context.Context) error {
 	return err
 }
 
-// ServeAPI serves the API until ctx ends, then lets the requests in progress finish.
+// ServeAPI serves the API until ctx ends. It then closes the WebSockets, so
+// that they move to another instance, and lets the requests in progress finish.
 func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
-	return a.serveHTTP(ctx, listener, a.router)
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		a.Services.Events.Run(ctx)
+		return nil
+	})
+	group.Go(func() error { return a.serveHTTP(ctx, listener, a.router) })
+	return group.Wait()
 }
 
 // ServeMetrics serves the Prometheus metrics until ctx ends.

@@ -11,6 +11,7 @@ import (
 	"jaeda/internal/auth"
 	"jaeda/internal/httpapi"
 	"jaeda/internal/mission"
+	"jaeda/internal/push"
 	"jaeda/internal/reward"
 )
 
@@ -19,6 +20,13 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 	services := &httpapi.Handler{DB: db}
 
 	services.AuthSessions = auth.NewSessionService(db, clock, cfg.SecretKey)
+	services.EmailCodes = auth.NewEmailCodeService(db, clock, cfg.SecretKey, a.Mailer, services.AuthSessions)
+	passkeys, err := auth.NewPasskeyService(db, clock, cfg, services.AuthSessions)
+	if err != nil {
+		return nil, err
+	}
+	services.Passkeys, services.PasskeyApps = passkeys, cfg.Passkeys
+	services.Events = push.NewHub(db, cfg.DatabaseURL, clock, services.AuthSessions, a.Logger, a.metrics.OpenWebSockets)
 	services.Audit = audit.NewService(db)
 	services.Missions = mission.NewService(db, clock)
 	services.Rewards = reward.NewService(db, clock)

@@ -105,6 +105,9 @@ func (c Config) validate() error {
 	for _, origin := range c.Passkeys.Origins {
 		errs = append(errs, validateURL("PASSKEY_ORIGINS", origin))
 	}
+	if c.RequestTimeout <= 0 || c.TransferTimeout <= 0 {
+		errs = append(errs, fmt.Errorf("REQUEST_TIMEOUT and TRANSFER_TIMEOUT must be positive, got %s and %s", c.RequestTimeout, c.TransferTimeout))
+	}
 	return errors.Join(errs...)
 }
 

@@ -6,7 +6,9 @@ import (
 	"jaeda/internal/account"
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
+	"jaeda/internal/config"
 	"jaeda/internal/mission"
+	"jaeda/internal/push"
 	"jaeda/internal/reward"
 )
 
@@ -17,6 +19,10 @@ type Handler struct {
 	DB           *gorm.DB
 	Accounts     *account.Service
 	AuthSessions *auth.SessionService
+	EmailCodes   *auth.EmailCodeService
+	Passkeys     *auth.PasskeyService
+	PasskeyApps  config.Passkeys
+	Events       *push.Hub
 	Audit        *audit.Service
 	Missions     *mission.Service
 	Rewards      *reward.Service
