@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"jaeda/internal/account"
+	"jaeda/internal/activity"
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/httpapi"
@@ -28,6 +29,7 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 	services.Passkeys, services.PasskeyApps = passkeys, cfg.Passkeys
 	services.Events = push.NewHub(db, cfg.DatabaseURL, clock, services.AuthSessions, a.Logger, a.metrics.OpenWebSockets)
 	services.Audit = audit.NewService(db)
+	services.Activity = activity.NewService(db, clock)
 	services.Missions = mission.NewService(db, clock)
 	services.Rewards = reward.NewService(db, clock)
 

@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"jaeda/internal/account"
+	"jaeda/internal/activity"
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/config"
@@ -24,6 +25,7 @@ type Handler struct {
 	PasskeyApps  config.Passkeys
 	Events       *push.Hub
 	Audit        *audit.Service
+	Activity     *activity.Service
 	Missions     *mission.Service
 	Rewards      *reward.Service
 }

@@ -1,0 +1,58 @@
+package activity
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"jaeda/internal/account"
+	"jaeda/internal/calendar"
+)
+
+// overviewDays is how many dates back a heart rate or a night's sleep is still shown as the latest.
+const overviewDays = 7
+
+// Overview is the activity that Home shows. A nil field means that there is no data.
+type Overview struct {
+	StepCount    *int
+	HeartRate    *int
+	HeartRateAt  *time.Time
+	SleepDate    *calendar.Date
+	SleepMinutes *int
+	LastSyncAt   *time.Time
+}
+
+// The heart rate has no upper date bound: after a move west, the latest one is on a date after today.
+const overviewQuery = `
+SELECT
+	(SELECT step_count FROM daily_summaries WHERE user_id = @user AND local_date = @today),
+	heart_rate.heart_rate_latest, heart_rate.heart_rate_latest_at,
+	sleep.local_date, sleep.sleep_minutes,
+	GREATEST(
+		(SELECT last_sync_at FROM activity_states WHERE user_id = @user),
+		(SELECT max(last_sync_at) FROM devices WHERE user_id = @user))
+FROM (SELECT) AS single_row
+LEFT JOIN (
+	SELECT heart_rate_latest, heart_rate_latest_at FROM daily_summaries
+	WHERE user_id = @user AND local_date >= @oldest AND heart_rate_latest IS NOT NULL
+	ORDER BY heart_rate_latest_at DESC LIMIT 1
+) AS heart_rate ON true
+LEFT JOIN (
+	SELECT local_date, sleep_minutes FROM daily_summaries
+	WHERE user_id = @user AND local_date BETWEEN @oldest AND @today AND sleep_minutes IS NOT NULL
+	ORDER BY local_date DESC LIMIT 1
+) AS sleep ON true`
+
+// GetOverview returns today's steps and the latest heart rate, sleep and sync, with one statement.
+func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
+	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
+	var overview Overview
+	err := s.db.WithContext(ctx).
+		Raw(overviewQuery, map[string]any{"user": user.ID, "today": today, "oldest": today - overviewDays}).
+		Row().
+		Scan(&overview.StepCount, &overview.HeartRate, &overview.HeartRateAt, &overview.SleepDate, &overview.SleepMinutes, &overview.LastSyncAt)
+	if err != nil {
+		return Overview{}, fmt.Errorf("load activity overview: %w", err)
+	}
+	return overview, nil
+}
