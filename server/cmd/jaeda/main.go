@@ -41,6 +41,7 @@ func newRootCommand() *cobra.Command {
 		newServeCommand(),
 		newGrantOperatorCommand(),
 		newRevokeOperatorCommand(),
+		newImportStationsCommand(),
 	)
 	return root
 }

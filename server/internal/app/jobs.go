@@ -12,6 +12,8 @@ import (
 func (a *App) ListJobs() []jobs.Job {
 	services := a.Services
 	return []jobs.Job{
+		{Name: "delete-expired-member-codes", Interval: 10 * time.Minute, Run: services.Stations.DeleteExpiredCredentials},
+		{Name: "remove-queued-files", Interval: 5 * time.Minute, Run: services.Files.RemoveQueuedFiles},
 		{Name: "delete-expired-auth-sessions", Interval: time.Hour, Run: services.AuthSessions.DeleteExpired},
 		{Name: "delete-expired-email-codes", Interval: 10 * time.Minute, Run: services.EmailCodes.DeleteExpired},
 		{Name: "delete-expired-passkey-challenges", Interval: 10 * time.Minute, Run: services.Passkeys.DeleteExpiredChallenges},

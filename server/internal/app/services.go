@@ -1,8 +1,6 @@
 package app
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -11,9 +9,13 @@ import (
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/httpapi"
+	"jaeda/internal/measurement"
 	"jaeda/internal/mission"
 	"jaeda/internal/push"
 	"jaeda/internal/reward"
+	"jaeda/internal/score"
+	"jaeda/internal/secret"
+	"jaeda/internal/station"
 )
 
 func (a *App) buildServices() (*httpapi.Handler, error) {
@@ -33,11 +35,17 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 	services.Missions = mission.NewService(db, clock)
 	services.Rewards = reward.NewService(db, clock)
 
+	services.Stations = station.NewService(db, clock)
+	services.Scores = score.NewService(db, clock)
+	services.Files = measurement.NewFileStore(db, clock, a.Logger, cfg.UploadDirectory)
+	services.FileURLs = secret.NewURLSigner(cfg.PublicURL, secret.DeriveKey(cfg.SecretKey, "file-urls"), clock)
+	services.Measurements = measurement.NewService(db, clock, services.Scores, services.Files)
+
 	services.Accounts = account.NewService(db, clock, account.Hooks{
 		BeforeDelete: func(tx *gorm.DB, userID uuid.UUID) error {
 			return reward.CancelRequestedRedemptions(tx, userID, clock.Now())
 		},
-		AfterDelete: func(context.Context) error { return nil },
+		AfterDelete: services.Files.RemoveQueuedFiles,
 	})
 	return services, nil
 }

@@ -8,9 +8,13 @@ import (
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/config"
+	"jaeda/internal/measurement"
 	"jaeda/internal/mission"
 	"jaeda/internal/push"
 	"jaeda/internal/reward"
+	"jaeda/internal/score"
+	"jaeda/internal/secret"
+	"jaeda/internal/station"
 )
 
 // Handler implements every operation of the contract, in one file per resource.
@@ -28,6 +32,13 @@ type Handler struct {
 	Activity     *activity.Service
 	Missions     *mission.Service
 	Rewards      *reward.Service
+
+	Stations     *station.Service
+	Measurements *measurement.Service
+	Scores       *score.Service
+	Files        *measurement.FileStore
+	FileURLs     *secret.URLSigner
+	stationList  stationListCache
 }
 
 // mapSlice converts each element. The result is never nil, so it encodes as a JSON array.

@@ -47,7 +47,7 @@ func NewRouter(handler *Handler, cfg config.Config, logger *slog.Logger, metrics
 	}))
 
 	routes := engine.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/events", "/files/"})),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/events", "/files/", "/stations"})),
 		recoverPanic,
 		runCheck(handler.authorizeRequest),
 		runCheck(validateRequest),
