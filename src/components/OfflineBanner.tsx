@@ -6,6 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsServerUnreachable } from '../hooks/useIsServerUnreachable';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -19,14 +20,15 @@ export function OfflineBanner({ message, style }: OfflineBannerProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  if (isOnline) {
+  const isServerUnreachable = useIsServerUnreachable();
+  if (isOnline && !isServerUnreachable) {
     return null;
   }
   return (
     <Row role="status" aria-live="polite" style={[styles.banner, style]} testID="offline-banner">
       <Icon icon={WifiOff} size={18} color="warning" />
       <Text variant="label" color="warning" maxFontSizeMultiplier={1.5} style={styles.message}>
-        {message ?? t('offline.banner')}
+        {isOnline ? t('offline.unreachable') : (message ?? t('offline.banner'))}
       </Text>
     </Row>
   );

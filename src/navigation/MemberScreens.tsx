@@ -1,3 +1,10 @@
+import { PasskeysScreen } from '../features/auth';
+import { EditProfileScreen } from '../features/profile';
+import {
+  DisclaimerTextScreen,
+  NotificationSettingsScreen,
+  SettingsScreen,
+} from '../features/settings';
 import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -5,5 +12,11 @@ import { TabNavigator } from './TabNavigator';
 export const memberScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
+
+    <RootStack.Screen name="Settings" component={SettingsScreen} />
+    <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+    <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
+    <RootStack.Screen name="DisclaimerText" component={DisclaimerTextScreen} />
   </RootStack.Group>
 );

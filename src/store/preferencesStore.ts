@@ -12,6 +12,7 @@ export interface Preferences {
   /** A language choice that the server has not stored yet. */
   unsavedLanguage: Schemas['Language'] | null;
   isPasskeyOfferPending: boolean;
+  hasRequestedNotifications: boolean;
 }
 
 export type PreferencesStore = StoreApi<Preferences>;
@@ -23,6 +24,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   remindsUnclaimedPoints: true,
   unsavedLanguage: null,
   isPasskeyOfferPending: false,
+  hasRequestedNotifications: false,
 };
 
 export function createPreferencesStore(store: KeyValueStore): PreferencesStore {

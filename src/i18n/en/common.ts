@@ -21,6 +21,7 @@ export const common = {
   pointsBalance: 'My points, {{points}}',
   loadFailed: 'We couldn’t load this',
   offline: {
+    unreachable: 'Can’t reach the server. Showing saved data.',
     banner: 'Offline. Showing saved data.',
     title: 'You’re offline',
     message: 'This will load as soon as you’re connected again.',

@@ -7,7 +7,12 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { LocalNotification, Notifications, NotificationTarget } from '../notifications';
+import type {
+  LocalNotification,
+  Notifications,
+  NotificationTarget,
+  Reminder,
+} from '../notifications';
 
 async function prepareNotification(notification: LocalNotification): Promise<Notification> {
   const { id, title, body, channel, target } = notification;
@@ -25,10 +30,28 @@ async function prepareNotification(notification: LocalNotification): Promise<Not
   };
 }
 
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  for (const reminder of reminders) {
+    await notifee.createTriggerNotification(await prepareNotification(reminder), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: reminder.timestamp,
+      repeatFrequency: reminder.repeatsDaily ? RepeatFrequency.DAILY : RepeatFrequency.NONE,
+    });
+  }
+}
+
 /** Must be called while the entry point loads, because it registers the background handler. */
 export function createNotifications(): Notifications {
   let pressListener: ((target: NotificationTarget) => void) | undefined;
   let undeliveredTarget: NotificationTarget | undefined;
+  let lastOperation = Promise.resolve();
+
+  /** An overlapping replacement could schedule a reminder after a later call has cancelled it. */
+  function runInSequence(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
 
   function deliverPress(notification: Notification | undefined): void {
     const serializedTarget = notification?.data?.target;
@@ -60,19 +83,10 @@ export function createNotifications(): Notifications {
     async display(notification) {
       await notifee.displayNotification(await prepareNotification(notification));
     },
-    async replaceReminders(reminders) {
-      await notifee.cancelTriggerNotifications();
-      for (const reminder of reminders) {
-        await notifee.createTriggerNotification(await prepareNotification(reminder), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: reminder.timestamp,
-          repeatFrequency: reminder.repeatsDaily ? RepeatFrequency.DAILY : RepeatFrequency.NONE,
-        });
-      }
-    },
-    async cancelAll() {
+    replaceReminders: reminders => runInSequence(() => replaceReminders(reminders)),
+    cancelAll() {
       undeliveredTarget = undefined;
-      await notifee.cancelAllNotifications();
+      return runInSequence(() => notifee.cancelAllNotifications());
     },
     subscribeToPresses(listener) {
       pressListener = listener;

@@ -12,6 +12,7 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
+const RECOVERY_INTERVAL_MS = 15_000;
 
 /** A timeout has already taken 15 seconds, so the member decides whether to try again. */
 function shouldRetryQuery(failureCount: number, error: ApiError): boolean {
@@ -21,8 +22,15 @@ function shouldRetryQuery(failureCount: number, error: ApiError): boolean {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Garbage collection would also remove a query from the persisted cache.
-      queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Garbage collection would also remove a query from the persisted cache.
+        gcTime: Infinity,
+        retry: shouldRetryQuery,
+        // No connectivity event announces the end of a server outage, so cached screens poll for it.
+        refetchInterval: ({ state }) =>
+          state.data !== undefined && state.error?.isRetryable ? RECOVERY_INTERVAL_MS : false,
+      },
       // A paused mutation would run unannounced on reconnection. Deferred writes use OfflineQueue.
       mutations: { networkMode: 'always' },
     },
