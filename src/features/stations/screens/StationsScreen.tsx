@@ -65,8 +65,8 @@ export function StationsScreen(): ReactElement {
   const caption = query.data && t('stationCount', { count: matches.length });
   const list = (
     <StationList
-      // A new filter starts at the top of the list.
-      key={`${appliedFilter.metricGroup}:${appliedFilter.searchText}`}
+      // A new filter or position starts at the top of the list.
+      key={JSON.stringify([appliedFilter, position])}
       query={query}
       stations={matches}
       positionState={positionState}
