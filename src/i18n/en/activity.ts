@@ -1,1 +1,50 @@
-export const activity = {};
+export const activity = {
+  title: 'Activity & Sleep',
+  period: {
+    label: 'Period',
+    day: 'Day',
+    week: 'Week',
+    previous: { day: 'Previous day', week: 'Previous week' },
+    next: { day: 'Next day', week: 'Next week' },
+  },
+  noData: 'No data',
+  empty: {
+    title: { day: 'Nothing recorded on this day', week: 'Nothing recorded in this week' },
+    message:
+      'Wear your band or connect your phone’s health data to see steps, heart rate and sleep.',
+    action: 'Set up devices',
+  },
+  steps: {
+    title: 'Steps',
+    dailyAverage: 'Daily average',
+    unit_one: 'step',
+    unit_other: 'steps',
+    value_one: '{{count, number}} step',
+    value_other: '{{count, number}} steps',
+    goalDays: '{{reachedCount}} of {{dayCount}} days',
+    goalReached: 'Goal reached',
+    goalRemaining: '{{stepCount, number}} to go',
+    empty: 'No steps were recorded.',
+  },
+  sleep: {
+    title: 'Sleep',
+    lastNight: 'Last night',
+    nightlyAverage: 'Average sleep',
+    bands: {
+      normal: 'In range',
+      borderline: 'Near range',
+      low: 'Out of range',
+      high: 'Out of range',
+    },
+    stages: { awake: 'Awake', rem: 'REM', light: 'Light', deep: 'Deep' },
+    summary: 'Sleep from {{start}} to {{end}}',
+    empty: 'Wear your band to bed to see your sleep stages.',
+  },
+  heartRate: {
+    title: 'Heart rate',
+    unit: 'bpm',
+    value: '{{range}} bpm',
+    average: 'Average {{bpm}}',
+    empty: 'Wear your band or watch to see your heart rate.',
+  },
+};

@@ -1,0 +1,48 @@
+const DAY_MS = 86_400_000;
+const DAYS_PER_WEEK = 7;
+
+export type PeriodLength = 'day' | 'week';
+
+/** Inclusive `YYYY-MM-DD` dates. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+/** Uses the member's zone, because `Date` on Hermes keeps its offset after the zone changes. */
+export function getLocalDate(now: Date, timeZone: string): string {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const [month, day, year] = formatter.format(now).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** A date-only string parses as UTC, so this arithmetic meets no clock change. */
+function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** The period that contains `date`. Weeks start on Monday, as weekly missions do. */
+export function getPeriodRange(length: PeriodLength, date: string): DateRange {
+  if (length === 'day') {
+    return { from: date, to: date };
+  }
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
+  const from = addDays(date, -daysSinceMonday);
+  return { from, to: addDays(from, DAYS_PER_WEEK - 1) };
+}
+
+/** Moves `date` by one period, but not past `today`. */
+export function shiftDate(
+  length: PeriodLength,
+  date: string,
+  direction: -1 | 1,
+  today: string,
+): string {
+  const shiftedDate = addDays(date, direction * (length === 'day' ? 1 : DAYS_PER_WEEK));
+  return shiftedDate > today ? today : shiftedDate;
+}

@@ -1,0 +1,55 @@
+import type { BluetoothState } from '../../../platform/bluetooth';
+import type { PermissionStatus } from '../../../platform/permissions';
+import type { BluetoothStatus } from '../store/deviceStore';
+import type { SyncContext } from './syncContext';
+
+const STATUS_BY_STATE: Record<BluetoothState, BluetoothStatus> = {
+  on: 'on',
+  off: 'off',
+  unauthorized: 'denied',
+  unsupported: 'unsupported',
+  unknown: 'checking',
+};
+
+/** Keeps `bluetoothStatus` current. It uses the radio only with permission, to cause no prompt. */
+export class BluetoothMonitor {
+  private stopWatching: (() => void) | null = null;
+
+  constructor(private readonly context: SyncContext) {}
+
+  async checkPermission(): Promise<void> {
+    const permission = await this.context.permissions.check('bluetooth');
+    // Android reports a denied permission as requestable, which must not hide the explanation.
+    const isStillDenied =
+      permission === 'requestable' &&
+      this.context.deviceStore.getState().bluetoothStatus === 'denied';
+    this.applyPermission(isStillDenied ? 'blocked' : permission);
+  }
+
+  async requestPermission(): Promise<void> {
+    const permission = await this.context.permissions.request('bluetooth');
+    this.applyPermission(permission === 'requestable' ? 'blocked' : permission);
+  }
+
+  stop(): void {
+    this.stopWatching?.();
+    this.stopWatching = null;
+  }
+
+  private applyPermission(permission: PermissionStatus): void {
+    const { bluetooth, deviceStore } = this.context;
+    if (permission === 'granted') {
+      this.stopWatching ??= bluetooth.watchState(state =>
+        deviceStore.setState({ bluetoothStatus: STATUS_BY_STATE[state] }),
+      );
+      return;
+    }
+    this.stop();
+    const statuses = {
+      requestable: 'requestable',
+      blocked: 'denied',
+      unavailable: 'unsupported',
+    } as const;
+    deviceStore.setState({ bluetoothStatus: statuses[permission] });
+  }
+}
