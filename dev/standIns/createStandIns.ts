@@ -4,8 +4,10 @@ import type { Dependencies } from '../../src/platform/dependencies';
 import { WebSocketPushChannel } from '../../src/services/push/WebSocketPushChannel';
 import { FakePushChannel } from '../FakePushChannel';
 import { BrowserPasskeys } from './BrowserPasskeys';
+import { FakeBluetooth } from './FakeBluetooth';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeHealthStore } from './FakeHealthStore';
 import { FakeLocation } from './FakeLocation';
 import { FakeMapView } from './FakeMapView';
 import { FakeNotifications } from './FakeNotifications';
@@ -17,8 +19,10 @@ import { StubApi } from './StubApi';
 export interface StandIns extends Dependencies {
   /** Answers requests when no `apiUrl` is given. */
   api: StubApi;
+  bluetooth: FakeBluetooth;
   clipboard: FakeClipboard;
   connectivity: FakeConnectivity;
+  healthStore: FakeHealthStore;
   links: FakeLinks;
   locale: FakeLocale;
   location: FakeLocation;
@@ -46,6 +50,7 @@ export function createStandIns({ apiUrl, webStorage, onOpenUrl }: StandInOptions
 
   return {
     api,
+    bluetooth: new FakeBluetooth(),
     clipboard: new FakeClipboard(),
     config: { apiUrl: apiUrl ?? 'https://api.invalid', appVersion: version },
     connectivity,
@@ -56,6 +61,7 @@ export function createStandIns({ apiUrl, webStorage, onOpenUrl }: StandInOptions
       return pushChannel;
     },
     DatePicker: FakeDatePicker,
+    healthStore: new FakeHealthStore(),
     httpAdapter: connectivity.wrapAdapter(apiUrl ? axios.getAdapter('xhr') : api.adapter),
     links: new FakeLinks(onOpenUrl),
     locale: new FakeLocale(),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PasskeyOfferSheet } from '../features/auth';
+import { DeviceSyncTask } from '../features/devices';
 import { useProfileSync } from '../features/profile';
 import { useEventNotifications, useReminders } from '../features/settings';
 import { usePushConnection } from '../services/push/usePushConnection';
@@ -15,6 +16,7 @@ export function BackgroundTasks(): ReactElement {
 
   return (
     <>
+      <DeviceSyncTask />
       <PasskeyOfferSheet />
     </>
   );

@@ -1,4 +1,5 @@
+import { sampleBatchKind, scaleReadingKind } from '../features/devices';
 import type { QueueKind } from '../services/queue/queueKind';
 
 /** Every kind of entry that the offline queue can send. */
-export const queueKinds: readonly QueueKind[] = [];
+export const queueKinds: readonly QueueKind[] = [sampleBatchKind, scaleReadingKind];

@@ -1,3 +1,5 @@
+import { ActivityScreen } from '../features/activity';
+import { DevicesScreen } from '../features/devices';
 import { PasskeysScreen } from '../features/auth';
 import { EditProfileScreen } from '../features/profile';
 import {
@@ -18,5 +20,7 @@ export const memberScreens = (
     <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
     <RootStack.Screen name="DisclaimerText" component={DisclaimerTextScreen} />
+    <RootStack.Screen name="Activity" component={ActivityScreen} />
+    <RootStack.Screen name="Devices" component={DevicesScreen} />
   </RootStack.Group>
 );

@@ -1,10 +1,12 @@
 import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { PushChannelFactory } from '../services/push/PushChannel';
+import type { Bluetooth } from './bluetooth';
 import type { Clipboard } from './clipboard';
 import type { AppConfig } from './config';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './datePicker';
+import type { HealthStore } from './healthStore';
 import type { Links } from './links';
 import type { Locale } from './locale';
 import type { LocationProvider } from './location';
@@ -19,11 +21,13 @@ import type { TokenStore } from './tokenStore';
 
 /** Every capability that the app takes from its host. The entry point supplies them. */
 export interface Dependencies {
+  bluetooth: Bluetooth;
   clipboard: Clipboard;
   config: AppConfig;
   connectivity: Connectivity;
   createPushChannel: PushChannelFactory;
   DatePicker: ComponentType<DatePickerProps>;
+  healthStore: HealthStore;
   httpAdapter: AxiosAdapter;
   links: Links;
   locale: Locale;

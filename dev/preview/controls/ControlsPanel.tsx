@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LocationControls } from './LocationControls';
+import { BluetoothControls, HealthStoreControls } from './DeviceControls';
 import { LoginControls } from './LoginControls';
 import { NotificationControls } from './NotificationControls';
 import type { ControlProps } from './parts';
@@ -11,6 +12,8 @@ export function ControlsPanel({ standIns }: ControlProps): ReactElement {
     <div className="control-groups">
       <LoginControls standIns={standIns} />
       <StationControls standIns={standIns} />
+      <BluetoothControls standIns={standIns} />
+      <HealthStoreControls standIns={standIns} />
       <PhoneControls standIns={standIns} />
       <LocationControls standIns={standIns} />
       <NotificationControls standIns={standIns} />

@@ -5,8 +5,10 @@ import BootSplash from 'react-native-bootsplash';
 import { WebSocketPushChannel } from '../../services/push/WebSocketPushChannel';
 import type { Dependencies } from '../dependencies';
 import { canShowMap, readBuildConfig } from './config';
+import { createBlePlxBluetooth } from './blePlxBluetooth';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { createNativeHealthStore } from './healthStore';
 import { createKeychain } from './keychain';
 import { locale } from './locale';
 import { nativeLocation } from './location';
@@ -22,11 +24,13 @@ export function createNativeDependencies(): Dependencies {
   const keychain = createKeychain(deviceStore);
 
   return {
+    bluetooth: createBlePlxBluetooth(),
     clipboard: { copyText: text => Clipboard.setString(text) },
     config: readBuildConfig(),
     connectivity: createConnectivity(),
     createPushChannel: options => new WebSocketPushChannel(options),
     DatePicker,
+    healthStore: createNativeHealthStore(),
     httpAdapter: axios.getAdapter('xhr'),
     links: {
       canOpenUrl: url => Linking.canOpenURL(url),
