@@ -10,6 +10,7 @@ import type { Stack } from './stack';
 
 /** Creates a test's data through the real API. */
 export class Backend {
+  /** The API's address as the app requests it, through the preview's proxy. */
   readonly apiUrl: string;
   private readonly stack: Stack;
   private readonly language: Schemas['Language'];
@@ -17,7 +18,7 @@ export class Backend {
   private operator?: Promise<TestAccount>;
 
   constructor(stack: Stack, language: Schemas['Language']) {
-    this.apiUrl = stack.apiUrl;
+    this.apiUrl = `${stack.previewUrl}/api`;
     this.stack = stack;
     this.language = language;
   }
@@ -70,7 +71,7 @@ export class Backend {
         ...overrides,
       },
     });
-    return new StandInStation(this.apiUrl, station);
+    return new StandInStation(this.stack.apiUrl, station);
   }
 
   async createMission(

@@ -5,8 +5,13 @@ import type { Fixtures } from './fixtures';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, '../screens');
 
+export interface ScenarioContext extends Omit<Fixtures, 'station'> {
+  page: Page;
+  station: Pick<Fixtures['station'], 'uploadFor'>;
+}
+
 /** Brings the app to one screen in one state, and waits for its content. */
-export type Scenario = (fixtures: Fixtures & { page: Page }) => Promise<void>;
+export type Scenario = (context: ScenarioContext) => Promise<void>;
 
 export function defineScenarios(scenarios: Record<string, Scenario>): Record<string, Scenario> {
   return scenarios;
