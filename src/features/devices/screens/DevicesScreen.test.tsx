@@ -66,7 +66,8 @@ describe('pairing', () => {
     const { bluetooth } = await renderScreen(createDeviceStandIns([PAIRED_BAND]));
     await pressControl('Unpair Jaeda Band');
     expect(bluetooth.band.isConnected).toBe(true);
-    await pressControl(/^Unpair$/);
+    fireEvent.press(screen.getAllByText('Unpair')[1]);
+    await advanceTime(10);
     expect(bluetooth.band.isConnected).toBe(false);
   });
 });
