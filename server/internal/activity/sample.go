@@ -156,10 +156,10 @@ func (s Sample) supersedes(previous Sample) bool {
 func sortByPriority(samples []Sample) []Sample {
 	sorted := slices.Clone(samples)
 	slices.SortFunc(sorted, func(a, b Sample) int {
-		switch {
-		case a.Origin == b.Origin:
+		switch a.Origin {
+		case b.Origin:
 			return cmp.Or(cmp.Compare(a.duration(), b.duration()), a.Start.Compare(b.Start))
-		case a.Origin == OriginBand:
+		case OriginBand:
 			return -1
 		default:
 			return 1

@@ -98,6 +98,26 @@ func TestABatchHoldsAtMost5000Samples(t *testing.T) {
 	assert.Equal(t, map[string]int{"01-09": 2880, "01-10": 2880, "01-11": 2880, "01-12": 1360}, getStepCounts(member))
 }
 
+func TestABatchWithDistantDaysSummarizesEachOfThem(t *testing.T) {
+	t.Parallel()
+	member := apitest.NewServer(t).CreateMember()
+	oldest := apitest.StartTime.AddDate(0, 0, -400)
+
+	uploadSamples(t, member, newBandSteps("01-13 09:00", "01-13 10:00", 700), newSample("steps", "band", oldest, oldest.Add(time.Hour), 300))
+
+	assert.Equal(t, new(300), getActivityDay(member, "2025-12-09").StepCount)
+	assert.Equal(t, map[string]int{"01-13": 700}, getStepCounts(member))
+}
+
+func TestASleepSampleWithoutADurationAddsNoSleep(t *testing.T) {
+	t.Parallel()
+	member := apitest.NewServer(t).CreateMember()
+
+	uploadSamples(t, member, newBandSleep("01-13 01:00", "01-13 01:00", 1), newBandSleep("01-13 03:00", "01-13 03:00", 1))
+
+	assert.Nil(t, getActivityDay(member, "2027-01-13").SleepMinutes)
+}
+
 func TestABatchWithoutValidSamplesStoresNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"math/rand/v2"
 	"testing"
 	"time"
 
@@ -55,6 +56,27 @@ func TestAnAggregateThatGrowsAfterAMoveIsSplitBetweenBothDays(t *testing.T) {
 	uploadSamples(t, member, newHealthStoreSteps("01-13 11:00", "01-13 12:00", 600))
 
 	assert.Equal(t, map[string]int{"01-12": 300, "01-13": 300}, getStepCounts(member))
+}
+
+func TestRandomMovesNeitherLoseNorRepeatSteps(t *testing.T) {
+	t.Parallel()
+	member := apitest.NewServer(t).CreateMember()
+	timeZones := []string{"Asia/Seoul", "America/New_York", "Asia/Kolkata", "Pacific/Kiritimati", "Pacific/Pago_Pago"}
+	random := rand.New(rand.NewPCG(1, 0))
+	var samples []apitest.JSON
+
+	for index := range 30 {
+		start := parseSeoulTime("01-06 00:00").Add(time.Duration(index) * 5 * time.Hour)
+		samples = append(samples, newSample("steps", "healthStore", start, start.Add(4*time.Hour), 800))
+		changeTimeZone(member, drawElement(random, timeZones))
+		uploadSamples(t, member, samples...)
+	}
+
+	total := 0
+	for _, stepCount := range getStepCounts(member) {
+		total += stepCount
+	}
+	assert.Equal(t, 24_000, total)
 }
 
 func TestSleepStaysOnItsDateAfterAMove(t *testing.T) {
