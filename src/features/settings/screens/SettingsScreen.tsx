@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
@@ -10,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Screen, StackHeader } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { RootScreenProps } from '../../../navigation/routes';
 import { useDependencies } from '../../../platform/dependencies';
 import { useCurrentUserSelector } from '../../../services/account/useCurrentUser';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
@@ -18,8 +18,9 @@ import { LanguageSheet } from '../components/LanguageSheet';
 import { ProfileCard } from '../components/ProfileCard';
 import { SignOutSheet } from '../components/SignOutSheet';
 
-export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common']);
+  const navigation = useNavigation();
   const { language } = useFormatters();
   const { config } = useDependencies();
   const isOperator = useCurrentUserSelector(user => user.role === 'operator');
