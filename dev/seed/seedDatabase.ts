@@ -18,6 +18,9 @@ const BACKDATE_CLAIMS = `
   UPDATE point_entries SET created_at = created_at - (current_date - period_start) * interval '1 day'
   WHERE reason = 'mission'`;
 
+// The first sign-in would otherwise be notified of the whole history, with fewer codes left.
+const DELETE_SIDE_EFFECTS = 'DELETE FROM events; DELETE FROM rate_limit_counters';
+
 export async function checkDatabaseEmpty(databaseUrl: string): Promise<boolean> {
   const rows = await runQuery(
     databaseUrl,
@@ -37,6 +40,7 @@ export async function seedDatabase(endpoint: ApiEndpoint, databaseUrl: string): 
     await seedMissionProgress(member);
     await runQuery(databaseUrl, BACKDATE_CLAIMS);
     await seedRedemptions(member, operator);
+    await runQuery(databaseUrl, DELETE_SIDE_EFFECTS);
   } catch (error) {
     await truncateTables(databaseUrl);
     throw error;

@@ -1,6 +1,6 @@
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { ApiError } from '../../src/services/api/ApiError';
-import { signIn, type ApiEndpoint } from '../clients/accounts';
+import { signIn, type ApiEndpoint, type TestAccount } from '../clients/accounts';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { connectStation } from '../station/connectStation';
 import { createItems } from '../station/readings';
@@ -16,7 +16,17 @@ const sendError: ErrorRequestHandler = (error: Error, _request, response, _next)
 /** The HTTP API behind the preview's controls and `npm run station`. */
 export function createControlApi(endpoint: ApiEndpoint): Express {
   const { apiUrl, inbox } = endpoint;
+  const accounts = new Map<string, TestAccount>();
   let station: StandInStation | undefined;
+
+  // Tokens are reused, because the server limits the email codes of one address.
+  async function getAccount(email: string): Promise<TestAccount> {
+    const cached = accounts.get(email);
+    const user = await cached?.api.get('/me').catch(() => undefined);
+    const account = cached && user ? { ...cached, user } : await signIn(endpoint, email);
+    accounts.set(email, account);
+    return account;
+  }
 
   return express()
     .use(express.json())
@@ -31,12 +41,12 @@ export function createControlApi(endpoint: ApiEndpoint): Express {
       response.send(message?.html);
     })
     .post('/sign-ins', async (request, response) => {
-      const { token, user } = await signIn(endpoint, request.body.email);
+      const { token, user } = await getAccount(request.body.email);
       response.json({ token, user });
     })
     .post('/station-uploads', async (request, response) => {
       const { memberCode, values } = request.body;
-      station ??= await connectStation(apiUrl, await signIn(endpoint, TEST_LOGINS.operator.email));
+      station ??= await connectStation(apiUrl, await getAccount(TEST_LOGINS.operator.email));
       try {
         response.json({ sessionId: await station.upload(memberCode, createItems(values)) });
       } catch (error) {

@@ -1,6 +1,8 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { ActionButton, ControlGroup, type ControlProps } from './parts';
 
+const MAX_LISTED_COUNT = 3;
+
 export function NotificationControls({ standIns: { notifications } }: ControlProps): ReactElement {
   const displayed = useSyncExternalStore(
     listener => notifications.subscribe(listener),
@@ -10,7 +12,7 @@ export function NotificationControls({ standIns: { notifications } }: ControlPro
   return (
     <ControlGroup title="Notifications">
       {displayed.length === 0 && <p className="hint">The app’s notifications appear here.</p>}
-      {displayed.map(notification => (
+      {displayed.slice(-MAX_LISTED_COUNT).map(notification => (
         <div className="control-row" key={notification.id}>
           <div>
             <p>{notification.title}</p>

@@ -106,7 +106,7 @@ p {
 
 button,
 select,
-input[type='text'] {
+input:not([type='checkbox']) {
   box-sizing: border-box;
   min-height: 34px;
   padding: 0 12px;
@@ -115,6 +115,10 @@ input[type='text'] {
   background: var(--fill);
   color: inherit;
   font: inherit;
+}
+
+::placeholder {
+  color: var(--muted);
 }
 
 button {
