@@ -25,7 +25,8 @@ import (
 )
 
 const (
-	defaultServerURL = "postgres://127.0.0.1:5432/postgres?sslmode=disable"
+	// Without a host, pgx uses the local socket, where peer authentication needs no password.
+	defaultServerURL = "postgres:///postgres"
 	// Parallel tests share PostgreSQL's default limit of 100 connections.
 	poolSize = 4
 )
