@@ -1,4 +1,82 @@
 import type { home as en } from '../en/home';
 import type { Translation } from '../translation';
 
-export const home: Translation<typeof en> = {};
+export const home: Translation<typeof en> = {
+  title: '오늘',
+  synced: '{{time}} 동기화',
+  notSynced: '아직 동기화 전',
+  devices: '기기',
+  settings: '설정',
+  showMemberCode: '회원 코드 보기',
+  latestResult: '최근 결과',
+  score: {
+    index: '건강관리지수',
+    notEnoughData: '데이터가 부족해요',
+    itemCount: '{{count}}개 항목 반영',
+    bodyAge: '신체 나이',
+    realAge: '실제 나이',
+    younger_other: '{{count}}살 젊어요',
+    older_other: '{{count}}살 많아요',
+    sameAge: '실제 나이와 같아요',
+    emptyTitle: '측정소에서 재거나 밴드를 연결해 보세요',
+    partialTitle_other: '지금까지 {{count}}가지를 쟀어요',
+    requirement: '세 가지만 재면 건강관리지수와 신체 나이를 알 수 있어요.',
+    seeMissing: '남은 항목 보기',
+  },
+  metrics: {
+    steps: '걸음 수',
+    heartRate: '심박수',
+    sleep: '지난 수면',
+    bpm: 'bpm',
+    noData: '기록 없음',
+  },
+  start: {
+    station: { title: '측정소 찾기', subtitle: '전국 어디서나 무료예요' },
+    band: { title: '밴드 연결하기', subtitle: '걸음 수, 심박수, 수면' },
+    phone: { title: '휴대폰 걸음 수 쓰기', subtitle: '밴드가 없어도 돼요' },
+  },
+  breakdown: {
+    title: '나의 건강관리지수',
+    counted: '반영된 항목',
+    missing: '아직 재지 않은 항목',
+    steps: '하루 걸음 수',
+    sleep: '수면',
+    stepsValue: '{{steps}}보',
+    weekAverage: '7일 평균',
+    tooFew: '너무 적어요',
+    tooShort: '너무 짧아요',
+    tooLong: '너무 길어요',
+    points: '{{score}}점',
+    ageEffect_other: '신체 나이 {{sign}}{{count}}살',
+    noAgeEffect: '신체 나이 변화 없음',
+    allHigh: '일곱 항목이 모두 높음 범위이면 신체 나이는 실제 나이보다 15살 많게 계산해요.',
+    allNormal: { title: '모든 항목이 정상 범위예요', message: '지금의 습관을 이어 가세요.' },
+    improvement: {
+      title: '이것부터 바꿔 보세요',
+      target: '{{metric}} 항목이 정상이 되면',
+      change: '{{from}}에서 {{to}}',
+    },
+    habits: {
+      bmi: '규칙적으로 골고루 먹고, 매일 조금씩 움직여 보세요.',
+      bloodPressure: '끼니를 거르지 말고, 물을 충분히 마시고, 매일 걸어 보세요.',
+      glucose: '식사 시간을 일정하게 지키고, 단 음료 대신 물을 마셔 보세요.',
+      totalChol: '튀긴 음식 대신 채소와 콩, 생선을 골라 보세요.',
+      stress: '하루 10분, 천천히 숨을 고르거나 바깥을 걸어 보세요.',
+      steps: '10분 걸으면 약 1,000보예요. 하루 7,000보를 목표로 해 보세요.',
+      sleep: '매일 같은 시간에 자고 일어나며 7~9시간을 지켜 보세요.',
+    },
+    howToGet: {
+      station: '측정소에서 재거나 직접 입력하세요',
+      steps: '밴드나 휴대폰 걸음 수를 연결하세요',
+      sleep: '밴드를 차고 주무세요',
+    },
+    method: {
+      title: '이렇게 계산해요',
+      index:
+        '항목마다 정상은 100점, 경계는 60점, 그 밖에는 30점이에요. 그 평균이 건강관리지수예요.',
+      bodyAge: '신체 나이는 실제 나이에서 항목마다 더하거나 빼며, 차이는 최대 15살이에요.',
+      disclaimer:
+        '생활 습관을 위한 참고 정보이며 진단이 아니에요. 운동을 시작하기 전에 의사나 전문가와 상담하세요.',
+    },
+  },
+};

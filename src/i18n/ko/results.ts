@@ -1,4 +1,76 @@
 import type { results as en } from '../en/results';
 import type { Translation } from '../translation';
 
-export const results: Translation<typeof en> = {};
+export const results: Translation<typeof en> = {
+  title: '측정 결과',
+  add: '직접 입력하기',
+  empty: {
+    title: '아직 측정 결과가 없어요',
+    message: '측정소에서 회원 코드를 보여 주거나, 집에서 잰 값을 직접 입력해 보세요.',
+    action: '회원 코드 보기',
+  },
+  sources: { station: '측정소', scale: '우리 집 체중계', manual: '직접 입력' },
+  resultCount_other: '{{count}}개 항목',
+  moreCount: '외 {{count}}개',
+  allNormal: '모두 정상 범위예요',
+  scoreUnit: '점',
+  consultDoctor: '의사와 상담하세요',
+  advice: {
+    consult: '정상 범위를 벗어난 수치가 있어요. 이 안내는 진단이 아니에요.',
+    urgent: '정상 범위를 크게 벗어난 수치가 있어요. 이 안내는 진단이 아니에요.',
+    urgentSteps: '잠시 쉬었다가 다시 재 보세요. 몸이 좋지 않으면 119에 전화하세요.',
+    call: '119에 전화하기',
+  },
+  detail: {
+    title: '측정 결과',
+    normalRange: '정상 {{range}}',
+    rangeBelow: '{{limit}} 미만',
+    rangeFrom: '{{limit}} 이상',
+    up: '{{date}}보다 {{change}} 올랐어요',
+    down: '{{date}}보다 {{change}} 내렸어요',
+    mixed: '{{date}}보다 {{change}}',
+    unchanged: '{{date}}과 같아요',
+    footnote: '기준 범위는 성인을 위한 참고용이에요. 재다는 질병을 진단하거나 치료하지 않아요.',
+    missingTitle: '결과를 찾을 수 없어요',
+    missingMessage: '삭제된 결과일 수 있어요.',
+  },
+  trend: {
+    period: '추이 기간',
+    months_other: '{{count}}개월',
+    empty: '이 기간에는 결과가 없어요',
+    single: '한 번 더 재면 변화를 볼 수 있어요.',
+    average: '선은 {{count, number}}회 측정한 값의 평균이에요.',
+    normalRange: '정상 범위',
+    summary_other:
+      '{{metric}}: {{count, number}}회 측정, 처음 {{firstDate}} {{first}}, 마지막 {{lastDate}} {{last}}.',
+  },
+  files: { title: '측정소에서 보낸 파일', openFailed: '파일을 열지 못했어요.' },
+  delete: {
+    action: '이 결과 삭제하기',
+    title: '이 결과를 삭제할까요?',
+    message: '추이에서 빠지고 건강관리지수를 다시 계산해요. 삭제하면 되돌릴 수 없어요.',
+    done: '결과를 삭제했어요',
+  },
+  entry: {
+    title: '직접 입력',
+    subtitle: '측정한 항목만 입력해 주세요',
+    offline: '오프라인이에요. 저장하려면 인터넷 연결이 필요해요.',
+    groups: { bloodPressure: '혈압', blood: '혈액 검사', body: '신체', other: '기타' },
+    when: '언제 측정했나요?',
+    now: '방금',
+    earlier: '이전에',
+    date: '날짜',
+    time: '시간',
+    timeHint: '0730 또는 07:30처럼 24시간제로 입력해 주세요',
+    saved: '결과를 저장했어요',
+    errors: {
+      empty: '한 가지 이상 입력해 주세요.',
+      number: '숫자로 입력해 주세요.',
+      range: '{{minimum}}~{{maximum}} 사이로 입력해 주세요.',
+      pair: '두 값을 모두 입력해 주세요.',
+      order: '수축기보다 낮아야 해요.',
+      time: '07:30처럼 입력해 주세요.',
+      future: '아직 오지 않은 시간이에요.',
+    },
+  },
+};

@@ -1,0 +1,40 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Schemas } from '../../../services/api/types';
+import { useApi } from '../../../services/api/useApi';
+import { fetchHome, fetchScore } from '../service/homeService';
+import type { HomeSummary } from '../utils/homeSummary';
+
+const HOME_KEY = ['home'];
+
+/** Limits the polling of a phone whose clock is ahead of the server's. */
+const MIN_REFETCH_INTERVAL_MS = 60_000;
+
+function selectSummary({ missions: _missions, ...summary }: Schemas['Home']): HomeSummary {
+  return summary;
+}
+
+/** Refetches by itself when the member's day ends. */
+export function useHome(): UseQueryResult<HomeSummary> {
+  const api = useApi();
+  return useQuery({
+    queryKey: HOME_KEY,
+    queryFn: ({ signal }) => fetchHome(api, signal),
+    select: selectSummary,
+    refetchInterval: ({ state: { data } }) =>
+      data
+        ? Math.max(Date.parse(data.missions.dayEndsAt) - Date.now(), MIN_REFETCH_INTERVAL_MS)
+        : false,
+  });
+}
+
+/** Shows Home's copy of the score until the response arrives, and while offline. */
+export function useScore(): UseQueryResult<Schemas['Score']> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery<Schemas['Score']>({
+    queryKey: ['score'],
+    queryFn: ({ signal }) => fetchScore(api, signal),
+    placeholderData: () => queryClient.getQueryData<Schemas['Home']>(HOME_KEY)?.score,
+  });
+}

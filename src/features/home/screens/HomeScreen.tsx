@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, QueryState, Row, Screen, SectionHeader, Skeleton } from '../../../components';
+import { radius } from '../../../constants/theme';
+import { useSyncNow } from '../../devices';
+import { SessionCard } from '../../results';
+import { GettingStarted } from '../components/GettingStarted';
+import { HomeHeader } from '../components/HomeHeader';
+import { MetricCards } from '../components/MetricCards';
+import { ScoreCard } from '../components/ScoreCard';
+import { ScoreSkeleton } from '../components/ScoreSkeleton';
+import { useHome } from '../hooks/useHome';
+import { hasActivityData, isHomeEmpty, type HomeSummary } from '../utils/homeSummary';
+
+function HomeSkeleton(): ReactElement {
+  return (
+    <>
+      <ScoreSkeleton />
+      <Skeleton height={54} radius={radius.button} />
+      <Row>
+        {[0, 1, 2].map(index => (
+          <Skeleton key={index} height={114} radius={radius.card} style={styles.metricSkeleton} />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function HomeContent({ home }: { home: HomeSummary }): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <ScoreCard score={home.score} onPress={() => navigation.navigate('ScoreBreakdown')} />
+      <Button
+        label={t('showMemberCode')}
+        icon={QrCodeIcon}
+        onPress={() => navigation.navigate('MemberCode')}
+      />
+      {isHomeEmpty(home) ? (
+        <GettingStarted needsStation needsDevice />
+      ) : (
+        <MetricCards home={home} />
+      )}
+      {home.latestSession && (
+        <>
+          <SectionHeader
+            title={t('latestResult')}
+            action={{
+              label: t('common:seeAll'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Results' }),
+            }}
+          />
+          <SessionCard session={home.latestSession} />
+        </>
+      )}
+      {!isHomeEmpty(home) && (
+        <GettingStarted
+          needsStation={!home.latestSession}
+          needsDevice={!hasActivityData(home) && home.lastSyncAt === null}
+        />
+      )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const query = useHome();
+  const syncNow = useSyncNow();
+
+  return (
+    <Screen
+      testID="home-screen"
+      header={<HomeHeader home={query.data} />}
+      onRefresh={() => Promise.all([syncNow(), query.refetch()])}
+    >
+      <QueryState query={query} skeleton={<HomeSkeleton />}>
+        {home => <HomeContent home={home} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ metricSkeleton: { flex: 1 } });

@@ -1,0 +1,5 @@
+export { SessionCard } from './components/SessionCard';
+export { useReadingText } from './hooks/useReadingText';
+export { ManualEntryScreen } from './screens/ManualEntryScreen';
+export { ResultsScreen } from './screens/ResultsScreen';
+export { SessionDetailScreen } from './screens/SessionDetailScreen';
