@@ -1,7 +1,10 @@
 import { ActivityScreen } from '../features/activity';
 import { DevicesScreen } from '../features/devices';
 import { PasskeysScreen } from '../features/auth';
+import { ScoreBreakdownScreen } from '../features/home';
+import { MemberCodeScreen } from '../features/memberCode';
 import { EditProfileScreen } from '../features/profile';
+import { ManualEntryScreen, SessionDetailScreen } from '../features/results';
 import {
   DisclaimerTextScreen,
   NotificationSettingsScreen,
@@ -14,6 +17,11 @@ import { TabNavigator } from './TabNavigator';
 export const memberScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
+
+    <RootStack.Screen name="MemberCode" component={MemberCodeScreen} />
+    <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <RootStack.Screen name="ManualEntry" component={ManualEntryScreen} />
+    <RootStack.Screen name="ScoreBreakdown" component={ScoreBreakdownScreen} />
 
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../components';
+import { HomeScreen } from '../features/home';
+import { ResultsScreen } from '../features/results';
 import { StationsScreen } from '../features/stations';
 import type { TabParamList } from './routes';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -19,8 +21,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={props => <FloatingTabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={EmptyScreen} />
-      <Tab.Screen name="Results" component={EmptyScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Results" component={ResultsScreen} />
       <Tab.Screen name="Stations" component={StationsScreen} />
       <Tab.Screen name="Missions" component={EmptyScreen} />
     </Tab.Navigator>
