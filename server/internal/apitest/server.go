@@ -42,6 +42,14 @@ type Server struct {
 // Environment holds configuration variables by name.
 type Environment map[string]string
 
+func (e Environment) merge(overrides []Environment) Environment {
+	merged := maps.Clone(e)
+	for _, override := range overrides {
+		maps.Copy(merged, override)
+	}
+	return merged
+}
+
 // NewServer starts an instance that stops when the test ends. overrides replace the test defaults.
 func NewServer(t *testing.T, overrides ...Environment) *Server {
 	t.Helper()
@@ -55,16 +63,13 @@ func NewServer(t *testing.T, overrides ...Environment) *Server {
 		"SMTP_FROM":          "Jaeda <no-reply@example.com>",
 		"REQUEST_TIMEOUT":    "1m",
 	}
-	for _, override := range overrides {
-		maps.Copy(environment, override)
-	}
-	return startServer(t, environment, clocktest.New(StartTime), &Mailbox{})
+	return startServer(t, environment.merge(overrides), clocktest.New(StartTime), &Mailbox{})
 }
 
 // StartInstance starts another instance with the same database, clock and mailbox.
-func (s *Server) StartInstance() *Server {
+func (s *Server) StartInstance(overrides ...Environment) *Server {
 	s.t.Helper()
-	return startServer(s.t, s.environment, s.Clock, s.Mailbox)
+	return startServer(s.t, s.environment.merge(overrides), s.Clock, s.Mailbox)
 }
 
 func startServer(t *testing.T, environment Environment, clock *clocktest.Clock, mailbox *Mailbox) *Server {

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"jaeda/api"
@@ -16,9 +15,6 @@ import (
 	"jaeda/internal/config"
 	"jaeda/internal/metrics"
 )
-
-// Below this size, compression costs more time than it saves on a mobile network.
-const minCompressedBytes = 4 << 10
 
 func init() {
 	gin.SetMode(gin.ReleaseMode)
@@ -46,12 +42,7 @@ func NewRouter(handler *Handler, cfg config.Config, logger *slog.Logger, metrics
 		return apperror.New(apperror.NotFound, "route %s %q does not exist", c.Request.Method, c.Request.URL.Path)
 	}))
 
-	routes := engine.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/events", "/files/", "/stations"})),
-		recoverPanic,
-		runCheck(handler.authorizeRequest),
-		runCheck(validateRequest),
-	)
+	routes := engine.Group("", recoverPanic, runCheck(handler.authorizeRequest), runCheck(validateRequest))
 	server := NewStrictHandlerWithOptions(handler, []StrictMiddlewareFunc{detachContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, err error) { writeError(c, toBodyError(err)) },
 		HandlerErrorFunc:         writeError,

@@ -62,6 +62,7 @@ func (h *Hub) serveConnection(connection *websocket.Conn) {
 }
 
 func (h *Hub) subscribeConnection(ctx context.Context, connection *websocket.Conn) (*subscriber, error) {
+	openedAt := h.clock.Now()
 	connection.SetReadLimit(maxMessageBytes)
 	_ = connection.SetReadDeadline(time.Now().Add(subscriptionTimeout))
 	var request subscription
@@ -69,7 +70,7 @@ func (h *Hub) subscribeConnection(ctx context.Context, connection *websocket.Con
 		return nil, errSubscriptionInvalid
 	}
 
-	subscriber, err := h.createSubscriber(ctx, request)
+	subscriber, err := h.createSubscriber(ctx, request, openedAt)
 	if apperror.GetCode(err) == apperror.TokenInvalid {
 		return nil, errTokenInvalid
 	}

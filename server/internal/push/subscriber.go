@@ -2,6 +2,7 @@ package push
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 )
@@ -32,9 +33,9 @@ func (s *subscriber) signalChange() {
 	}
 }
 
-// createSubscriber starts after lastEventId, or without one, after the last event
-// that any connection received. An unknown id has expired, so all events follow it.
-func (h *Hub) createSubscriber(ctx context.Context, request subscription) (*subscriber, error) {
+// createSubscriber starts after lastEventId, or without one, after the last event that
+// any connection had received at openedAt. An unknown id has expired, so all events follow it.
+func (h *Hub) createSubscriber(ctx context.Context, request subscription, openedAt time.Time) (*subscriber, error) {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	identity, err := h.sessions.Authenticate(ctx, request.Token)
@@ -47,7 +48,7 @@ func (h *Hub) createSubscriber(ctx context.Context, request subscription) (*subs
 	if request.LastEventID != nil {
 		received = received.Where("id = ?", *request.LastEventID)
 	} else {
-		received = received.Where("delivered_at IS NOT NULL")
+		received = received.Where("delivered_at <= ?", openedAt)
 	}
 	return created, received.Scan(&created.lastSequenceNumber).Error
 }
