@@ -5,7 +5,10 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"mime"
 	"mime/multipart"
+	"net/http"
+	"strings"
 
 	"jaeda/internal/apperror"
 	"jaeda/internal/measurement"
@@ -17,7 +20,7 @@ func (h *Handler) UploadStationMeasurements(ctx context.Context, request UploadS
 	form := uploadForm{payload: request.JSONBody}
 	defer func() { h.Files.DiscardUnattachedFiles(ctx, form.files) }()
 	if request.MultipartBody != nil {
-		if err := h.readUploadForm(ctx, request.MultipartBody, &form); err != nil {
+		if err := h.readUploadForm(ctx, newFormReader(getRequest(ctx)), &form); err != nil {
 			return nil, err
 		}
 	}
@@ -56,12 +59,25 @@ type uploadForm struct {
 	files   []measurement.File
 }
 
+// newFormReader returns io.EOF only after the closing boundary. The request's own multipart reader
+// also returns it for a body that stops inside a part's headers, which would lose that file silently.
+func newFormReader(request *http.Request) *multipart.Reader {
+	// validateBody has already parsed this header.
+	_, parameters, _ := mime.ParseMediaType(request.Header.Get("Content-Type"))
+	// The line break completes a closing boundary that was sent without one.
+	body := io.MultiReader(request.Body, strings.NewReader("\r\n"), unexpectedEOFReader{})
+	return multipart.NewReader(body, parameters["boundary"])
+}
+
+type unexpectedEOFReader struct{}
+
+func (unexpectedEOFReader) Read([]byte) (int, error) { return 0, io.ErrUnexpectedEOF }
+
 // readUploadForm streams the parts, in any order. After an error, form holds the files saved so far.
 func (h *Handler) readUploadForm(ctx context.Context, reader *multipart.Reader, form *uploadForm) error {
 	for {
 		part, err := reader.NextPart()
-		// The reader wraps io.EOF for a truncated body, and returns it bare only after the last part.
-		if err == io.EOF { //nolint:errorlint // See above.
+		if errors.Is(err, io.EOF) {
 			break
 		}
 		if err != nil {

@@ -45,10 +45,8 @@ func (s *Service) CheckInMember(ctx context.Context, stationID uuid.UUID, member
 			return err
 		}
 		checkIn.Sex, checkIn.Age, checkIn.HeightCm = *user.Sex, user.GetAge(now), *user.HeightCm
-		err = tx.Exec(`INSERT INTO upload_tokens (token_hash, user_id, station_id, expires_at) VALUES (@hash, @user_id, @station_id, @expires_at)`,
-			map[string]any{
-				"hash": computeHash(checkIn.UploadToken), "user_id": user.ID, "station_id": stationID, "expires_at": checkIn.ExpiresAt,
-			}).Error
+		err = tx.Exec(`INSERT INTO upload_tokens (user_id, station_id, token_hash, expires_at) VALUES (?, ?, ?, ?)`,
+			user.ID, stationID, computeHash(checkIn.UploadToken), checkIn.ExpiresAt).Error
 		if err != nil {
 			return fmt.Errorf("store upload token: %w", err)
 		}
