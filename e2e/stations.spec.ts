@@ -50,7 +50,7 @@ test('a search result opens its sheet and its directions', async ({
   await page.getByTestId('station-row').click();
 
   await expect(page.getByTestId('station-sheet')).toContainText(
-    ['Harbor Library', '1 Nuri-ro, Busan', '325 km', 'Daily 06:00 – 22:00', 'Glucose'].join(''),
+    ['Harbor Library', '325 km', '1 Nuri-ro, Busan', 'Daily 06:00 – 22:00', 'Glucose'].join(''),
   );
   await page.getByRole('button', { name: 'Directions' }).click();
   await expect
@@ -65,12 +65,12 @@ test('zooming out clusters stations, and pressing the cluster separates them', a
   backend,
 }) => {
   await backend.createStation();
-  await backend.createStation({ name: 'Tower Gym', lng: 127 });
+  await backend.createStation({ name: 'Tower Gym', lng: 126.99 });
   await app.open(member);
   await app.openTab('Stations');
   await getMap(page).getByRole('button', { name: 'Tower Gym' }).hover();
 
-  await page.mouse.wheel(0, 1000);
+  await page.mouse.wheel(0, 1500);
   await getMap(page).getByRole('button', { name: '2 stations' }).click();
 
   await expect(getMap(page).getByRole('button')).toHaveCount(2);

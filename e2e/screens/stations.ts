@@ -33,10 +33,10 @@ export const scenarios = defineScenarios({
 
   'map-country': async ({ page, app, backend, member }) => {
     await openSeededTab({ page, app, backend, member });
-    await page.mouse.move(20, 200);
-    await page.mouse.wheel(0, 1150);
+    await page.mouse.move(60, 400);
+    await page.mouse.wheel(0, 2950);
     await page.mouse.down();
-    await page.mouse.move(5, 40, { steps: 8 });
+    await page.mouse.move(20, 250, { steps: 8 });
     await page.mouse.up();
   },
 

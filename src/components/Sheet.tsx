@@ -19,6 +19,8 @@ interface SheetProps {
   onClose: () => void;
   /** Shown beside a close button. Without it, `children` must offer a way to close. */
   title?: string;
+  /** Shown between the title and the close button. */
+  titleAccessory?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
   /** Called after the exit animation; iOS cannot present another modal before that. */
@@ -32,6 +34,7 @@ export function Sheet({
   visible,
   onClose,
   title,
+  titleAccessory,
   children,
   footer,
   onHidden,
@@ -75,6 +78,7 @@ export function Sheet({
               <Text role="heading" variant="value" style={styles.title}>
                 {title}
               </Text>
+              {titleAccessory}
               <IconButton icon={X} accessibilityLabel={t('close')} onPress={onClose} />
             </Row>
           ) : null}
@@ -94,7 +98,7 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadow }) => ({
   modal: { margin: 0 },
   keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
@@ -104,6 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
+    boxShadow: shadow,
   },
   header: { paddingHorizontal: spacing.xl },
   title: { flex: 1 },

@@ -38,6 +38,7 @@ export const RIVERS = [
 /** Spacing of the made-up road grids in Mercator units, from highways down to lanes. */
 const GRID_SPACINGS = [2 ** -10, 2 ** -12, 2 ** -14, 2 ** -16, 2 ** -18];
 const MIN_GRID_PIXELS = 18;
+const MIN_PARK_GRID_PIXELS = 40;
 const MAX_GRID_PIXELS = 2400;
 const ROAD_SEGMENT_COUNT = 16;
 
@@ -125,7 +126,7 @@ function createGrid(camera: Camera, frame: Frame, spacing: number): Grid {
     roadPath: roads.map(points => createCurvePath(camera, frame, points)).join(''),
     roadWidth: Math.min(14, Math.sqrt(spacingPixels) / 2.2 - 1),
     opacity: Math.min(1, spacingPixels / (MIN_GRID_PIXELS * 3)),
-    parks: spacingPixels < frame.width / 2 ? parks : [],
+    parks: spacingPixels > MIN_PARK_GRID_PIXELS && spacingPixels < frame.width / 2 ? parks : [],
   };
 }
 

@@ -7,6 +7,7 @@ export const operator = {
   noMatches: { title: 'No matches', message: 'Check the spelling or try fewer words.' },
   deactivation: { title: 'Deactivate and save?', confirm: 'Deactivate' },
   validation: {
+    summary: 'Check the marked fields, then save again.',
     required: 'Please fill this in.',
     tooLong: 'Use {{maxLength, number}} characters or fewer.',
     integer: 'Enter a whole number from {{minimum, number}} to {{maximum, number}}.',

@@ -10,6 +10,7 @@ export const operator: Translation<typeof en> = {
   noMatches: { title: '검색 결과가 없어요', message: '철자를 확인하거나 더 짧게 검색해 보세요.' },
   deactivation: { title: '운영을 중지하고 저장할까요?', confirm: '운영 중지' },
   validation: {
+    summary: '표시된 항목을 확인한 뒤 다시 저장해 주세요.',
     required: '내용을 입력해 주세요.',
     tooLong: '{{maxLength, number}}자 이내로 입력해 주세요.',
     integer: '{{minimum, number}}부터 {{maximum, number}}까지의 정수를 입력해 주세요.',

@@ -7,6 +7,7 @@ import {
   Button,
   ConfirmSheet,
   DiscardGuard,
+  FieldError,
   InlineError,
   Screen,
   StackHeader,
@@ -42,7 +43,7 @@ export function RecordFormScreen<Values extends FieldValues, Input extends { act
 }: RecordFormScreenProps<Values, Input>): ReactElement {
   const { t } = useTranslation(['operator', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
 
   function saveRecord(input: Input): void {
     setIsConfirming(false);
@@ -71,6 +72,8 @@ export function RecordFormScreen<Values extends FieldValues, Input extends { act
       offlineMessage={t('offline')}
       footer={
         <>
+          {/* The invalid field may be scrolled out of view. */}
+          {Object.keys(errors).length > 0 && <FieldError message={t('validation.summary')} />}
           <InlineError error={mutation.error} />
           <Button
             label={t('common:save')}

@@ -39,7 +39,11 @@ export function RecordListScreen<Item extends { id: string }>({
     <IconButton icon={Plus} accessibilityLabel={addAction.label} onPress={addAction.onPress} />
   );
   return (
-    <Screen scrollable={false} header={<StackHeader title={title} actions={addButton} />}>
+    <Screen
+      scrollable={false}
+      offlineMessage={t('offline')}
+      header={<StackHeader title={title} actions={addButton} />}
+    >
       <View style={styles.controls}>
         {tabs}
         <SearchField

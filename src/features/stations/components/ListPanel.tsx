@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     left: 0,
     right: 0,
     bottom: 0,
+    overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,

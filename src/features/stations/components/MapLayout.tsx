@@ -22,6 +22,8 @@ interface MapLayoutProps {
   listTitle: string;
   listCaption: string | undefined;
   isListExpanded: boolean;
+  /** Makes room for the station sheet. */
+  isListHidden: boolean;
   onListExpandedChange: (isExpanded: boolean) => void;
   onLocate: () => void;
 }
@@ -34,6 +36,7 @@ export function MapLayout({
   listTitle,
   listCaption,
   isListExpanded,
+  isListHidden,
   onListExpandedChange,
   onLocate,
 }: MapLayoutProps): ReactElement {
@@ -64,7 +67,7 @@ export function MapLayout({
       >
         {filterBar}
       </View>
-      {!isListExpanded && (
+      {!isListExpanded && !isListHidden && (
         <View style={[styles.locateButton, { bottom: bottom + spacing.lg }]}>
           <IconButton
             icon={LocateFixed}
@@ -77,7 +80,7 @@ export function MapLayout({
       <ListPanel
         title={listTitle}
         caption={listCaption}
-        collapsedHeight={bottom}
+        collapsedHeight={isListHidden ? 0 : bottom}
         expandedHeight={height - top}
         isExpanded={isListExpanded}
         onExpandedChange={onListExpandedChange}

@@ -5,15 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Pill, Row, Text, type IconComponent } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import type { Coordinates } from '../../../platform/location';
 import type { Station } from '../service/stationService';
 import { hasMetricGroup, METRIC_GROUPS } from '../utils/metricGroups';
-import { DistancePill } from './DistancePill';
-
-interface StationDetailsProps {
-  station: Station;
-  position: Coordinates | null;
-}
 
 function DetailLine({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
@@ -26,16 +19,11 @@ function DetailLine({ icon, text }: { icon: IconComponent; text: string }): Reac
   );
 }
 
-export function StationDetails({ station, position }: StationDetailsProps): ReactElement {
+export function StationDetails({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation('stations');
   return (
     <View style={styles.details}>
-      <Row>
-        <View style={styles.text}>
-          <DetailLine icon={MapPin} text={station.address} />
-        </View>
-        {position && <DistancePill from={position} to={station} />}
-      </Row>
+      <DetailLine icon={MapPin} text={station.address} />
       <DetailLine icon={Clock} text={station.hours || t('hoursUnknown')} />
       <Row wrap gap={6} style={styles.metrics}>
         {METRIC_GROUPS.filter(group => hasMetricGroup(station.metrics, group)).map(group => (

@@ -8,7 +8,7 @@ import { EmptyState, OfflineBanner, PaginatedList, PermissionNotice } from '../.
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PositionState } from '../hooks/usePosition';
 import type { Station } from '../service/stationService';
-import { StationRow } from './StationRow';
+import { StationRow, StationRowSkeletons } from './StationRow';
 
 interface StationListProps {
   query: UseQueryResult<Station[]>;
@@ -39,6 +39,7 @@ export function StationList({
         <StationRow station={item} position={position} onPress={onSelect} />
       )}
       gap={0}
+      skeleton={<StationRowSkeletons />}
       header={
         (isShowingCache || locationFailure) && (
           <>

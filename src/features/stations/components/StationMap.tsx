@@ -11,10 +11,16 @@ import type {
 } from '../../../platform/mapView';
 import type { Station } from '../service/stationService';
 import { createClusterIndex, findClusters, type Cluster } from '../utils/clustering';
-import { CAPITAL, CITY_DELTA, createRegion, fitRegion, isSameSite } from '../utils/geometry';
+import {
+  CAPITAL,
+  NEIGHBORHOOD_DELTA,
+  createRegion,
+  fitRegion,
+  isSameSite,
+} from '../utils/geometry';
 import { ClusterMarker } from './ClusterMarker';
 
-const INITIAL_REGION = createRegion(CAPITAL, CITY_DELTA);
+const INITIAL_REGION = createRegion(CAPITAL, NEIGHBORHOOD_DELTA);
 
 interface StationMapProps {
   MapView: MapViewComponent;

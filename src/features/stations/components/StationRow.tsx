@@ -1,8 +1,9 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { IconTile, Row, Text } from '../../../components';
-import { spacing } from '../../../constants/theme';
+import { IconTile, Row, Skeleton, Text } from '../../../components';
+import { radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
 import type { Coordinates } from '../../../platform/location';
 import type { Station } from '../service/stationService';
@@ -44,6 +45,25 @@ export function StationRow({ station, position, onPress }: StationRowProps): Rea
   );
 }
 
+export function StationRowSkeletons(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="progressbar" aria-label={t('loading')}>
+      {[0, 1, 2, 3].map(index => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={44} height={44} radius={radius.md} />
+          <View style={[styles.content, styles.skeletonLines]}>
+            <Skeleton width="55%" height={16} />
+            <Skeleton width="80%" height={12} />
+            <Skeleton width="40%" height={12} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
@@ -55,5 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pressed: { opacity: 0.6 },
   content: { flex: 1 },
+  skeletonLines: { gap: spacing.sm },
   name: { flexShrink: 1, alignSelf: 'center' },
 }));

@@ -10,6 +10,7 @@ import { useDependencies } from '../../../platform/dependencies';
 import type { Coordinates } from '../../../platform/location';
 import type { Station } from '../service/stationService';
 import { openDirections } from '../utils/directions';
+import { DistancePill } from './DistancePill';
 import { StationDetails } from './StationDetails';
 import { StationRow } from './StationRow';
 
@@ -82,10 +83,11 @@ export function StationSheet({
       isBackdropClear
       testID="station-sheet"
       title={station ? station.name : t('sameSite', { count: stations.length })}
+      titleAccessory={station && position && <DistancePill from={position} to={station} />}
       footer={station && <StationActions station={station} onClose={onClose} />}
     >
       {station ? (
-        <StationDetails station={station} position={position} />
+        <StationDetails station={station} />
       ) : (
         <View>
           {stations.map(item => (

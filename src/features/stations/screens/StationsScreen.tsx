@@ -13,7 +13,7 @@ import { usePosition } from '../hooks/usePosition';
 import { EMPTY_FILTER, useStationMatches } from '../hooks/useStationMatches';
 import { useStations } from '../hooks/useStations';
 import type { Station } from '../service/stationService';
-import { CAPITAL, CITY_DELTA, createRegion, fitRegion } from '../utils/geometry';
+import { CAPITAL, NEIGHBORHOOD_DELTA, createRegion, fitRegion } from '../utils/geometry';
 
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation(['stations', 'common']);
@@ -33,9 +33,18 @@ export function StationsScreen(): ReactElement {
 
   useEffect(() => {
     if (position) {
-      mapRef.current?.showRegion(createRegion(position, CITY_DELTA));
+      mapRef.current?.showRegion(createRegion(position, NEIGHBORHOOD_DELTA));
     }
   }, [position]);
+
+  // An empty map explains nothing, so the list takes its room to show why and what to do.
+  const hasNoStations = !query.isLoading && !query.data?.length;
+  useEffect(() => {
+    if (hasNoStations) {
+      setIsListExpanded(true);
+      return () => setIsListExpanded(false);
+    }
+  }, [hasNoStations]);
 
   function openSheet(stations: Station[]): void {
     Keyboard.dismiss();
@@ -103,6 +112,7 @@ export function StationsScreen(): ReactElement {
           listTitle={isSearching ? t('searchResults') : t(position ? 'nearMember' : 'nearCapital')}
           listCaption={caption}
           isListExpanded={isListExpanded}
+          isListHidden={selection.isOpen}
           onListExpandedChange={changeListExpanded}
           onLocate={showPosition}
         />

@@ -8,8 +8,8 @@ const STREET_DELTA = 0.006;
 const MIN_FIT_DELTA = 0.001;
 const FIT_MARGIN_FACTOR = 1.5;
 
-/** About 7 km: a few districts. */
-export const CITY_DELTA = 0.07;
+/** About 3 km: walking distance from the center. */
+export const NEIGHBORHOOD_DELTA = 0.035;
 
 /** Seoul City Hall. */
 export const CAPITAL: Coordinates = { lat: 37.5665, lng: 126.978 };
