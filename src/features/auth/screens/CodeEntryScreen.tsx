@@ -43,12 +43,13 @@ export function CodeEntryScreen({ route }: RootScreenProps<'CodeEntry'>): ReactE
       header={<StackHeader />}
       offlineMessage={t('offline')}
       footer={
-        <Button
-          label={t('code.submit')}
-          disabled={code.length < EMAIL_CODE_LENGTH}
-          loading={signIn.isPending}
-          onPress={() => submitCode(code)}
-        />
+        code.length === EMAIL_CODE_LENGTH && (
+          <Button
+            label={t('code.submit')}
+            loading={signIn.isPending}
+            onPress={() => submitCode(code)}
+          />
+        )
       }
     >
       <ScreenIntro

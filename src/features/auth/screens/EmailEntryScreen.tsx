@@ -34,7 +34,10 @@ export function EmailEntryScreen({ navigation }: RootScreenProps<'EmailEntry'>):
       header={<StackHeader />}
       offlineMessage={t('offline')}
       footer={
-        <Button label={t('email.submit')} loading={request.isPending} onPress={submitEmail} />
+        <>
+          <InlineError error={request.error} />
+          <Button label={t('email.submit')} loading={request.isPending} onPress={submitEmail} />
+        </>
       }
     >
       <ScreenIntro icon={Mail} title={t('email.title')} message={t('email.message')} />
@@ -52,7 +55,6 @@ export function EmailEntryScreen({ navigation }: RootScreenProps<'EmailEntry'>):
         submitBehavior="submit"
         onSubmitEditing={() => submitEmail()}
       />
-      <InlineError error={request.error} />
     </Screen>
   );
 }
