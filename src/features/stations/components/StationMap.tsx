@@ -10,7 +10,8 @@ import type {
   MapViewProps,
 } from '../../../platform/mapView';
 import type { Station } from '../service/stationService';
-import { createClusterIndex, findClusters, type Cluster } from '../utils/clustering';
+import { findClusters, type Cluster } from '../utils/clustering';
+import { Quadtree } from '../utils/Quadtree';
 import {
   CAPITAL,
   NEIGHBORHOOD_DELTA,
@@ -46,7 +47,7 @@ export function StationMap({
   const { isDark } = useTheme();
   const { width } = useWindowDimensions();
   const [region, setRegion] = useState(INITIAL_REGION);
-  const index = useMemo(() => createClusterIndex(stations), [stations]);
+  const index = useMemo(() => new Quadtree(stations), [stations]);
   const clusters = useMemo(() => findClusters(index, region, width), [index, region, width]);
 
   function openCluster(cluster: Cluster<Station>): void {

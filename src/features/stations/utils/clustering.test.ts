@@ -1,5 +1,6 @@
 import { generateStations } from '../../../../dev/seed/stations';
-import { createClusterIndex, findClusters } from './clustering';
+import { findClusters } from './clustering';
+import { Quadtree } from './Quadtree';
 import { CAPITAL, createRegion, projectCoordinates } from './geometry';
 
 const PHONE_WIDTH = 390;
@@ -8,7 +9,7 @@ const DELTAS = Array.from({ length: 40 }, (_, step) => 360 / 1.5 ** step);
 
 describe.each([3_000, 30_000])('with %d stations', stationCount => {
   const stations = generateStations(stationCount);
-  const index = createClusterIndex(stations);
+  const index = new Quadtree(stations);
 
   test.each([320, 430, 1366])('any zoom has at most 100 markers at width %d', width => {
     const markerCounts = DELTAS.map(
@@ -54,7 +55,7 @@ describe.each([3_000, 30_000])('with %d stations', stationCount => {
 });
 
 test('stations outside the region have no marker', () => {
-  const index = createClusterIndex([CAPITAL, { lat: 35.18, lng: 129.07 }]);
+  const index = new Quadtree([CAPITAL, { lat: 35.18, lng: 129.07 }]);
 
   const clusters = findClusters(index, createRegion(CAPITAL, 0.1), PHONE_WIDTH);
 
@@ -62,7 +63,7 @@ test('stations outside the region have no marker', () => {
 });
 
 test('a cluster is positioned at the centroid of its stations', () => {
-  const index = createClusterIndex([
+  const index = new Quadtree([
     { lat: 37.5, lng: 127 },
     { lat: 37.5, lng: 127.02 },
   ]);
@@ -74,7 +75,7 @@ test('a cluster is positioned at the centroid of its stations', () => {
 });
 
 test('stations that share coordinates stay one cluster at the closest zoom', () => {
-  const index = createClusterIndex([{ ...CAPITAL }, { ...CAPITAL }, { ...CAPITAL }]);
+  const index = new Quadtree([{ ...CAPITAL }, { ...CAPITAL }, { ...CAPITAL }]);
 
   const clusters = findClusters(index, createRegion(CAPITAL, 0), PHONE_WIDTH);
 
@@ -82,5 +83,5 @@ test('stations that share coordinates stay one cluster at the closest zoom', () 
 });
 
 test('an empty index has no clusters', () => {
-  expect(findClusters(createClusterIndex([]), KOREA, PHONE_WIDTH)).toEqual([]);
+  expect(findClusters(new Quadtree([]), KOREA, PHONE_WIDTH)).toEqual([]);
 });
