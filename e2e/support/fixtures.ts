@@ -21,7 +21,7 @@ export const test = base.extend<Fixtures & AppOptions, { stack: Stack }>({
   hasSystemBars: [false, { option: true }],
 
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+    // Playwright requires a destructured parameter.
     async ({}, provide) => {
       const services = new ServiceGroup();
       try {
