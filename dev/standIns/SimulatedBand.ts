@@ -44,7 +44,7 @@ export class SimulatedBand extends SimulatedPeripheral {
 
   private records = generateHistory(new Date(), HISTORY_DAY_COUNT);
   private ownerId = NO_OWNER;
-  private pairedAt = getNowSeconds() - (HISTORY_DAY_COUNT + 1) * 24 * 3600;
+  private pairedAt = getNowSeconds() - (HISTORY_DAY_COUNT + 2) * 24 * 3600;
   private stepsRecordedUntil = getNowSeconds();
   private heartRateTimer: ReturnType<typeof setInterval> | undefined;
 

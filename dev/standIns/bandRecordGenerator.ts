@@ -93,7 +93,7 @@ export function generateHistory(now: Date, dayCount: number): BandRecord[] {
   ) {
     records.push(...generateQuarterHour(start));
   }
-  for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
+  for (let daysAgo = dayCount; daysAgo >= 0; daysAgo -= 1) {
     records.push(...generateNight(getDay(daysAgo), USUAL_WAKE_MINUTE));
   }
   const getEnd = ({ start, duration }: BandRecord) => start + duration;

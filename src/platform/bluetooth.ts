@@ -21,6 +21,7 @@ export interface GattConnection {
   write(address: GattAddress, bytes: Uint8Array): Promise<void>;
   /** Delivers notifications and indications alike. */
   subscribe(address: GattAddress, onFrame: (frame: Uint8Array) => void): () => void;
+  /** Calls `listener` at most once, whichever side closes the connection. */
   onDisconnect(listener: () => void): () => void;
   /** Never rejects, and does nothing on a closed connection. */
   disconnect(): Promise<void>;

@@ -3,7 +3,7 @@ export const devices = {
   priorityNote: 'When both record the same time, your band’s data is used.',
   samplesRejected_one: '{{count, number}} reading looked wrong and was left out.',
   samplesRejected_other: '{{count, number}} readings looked wrong and were left out.',
-  offline: 'Offline. New readings are kept and will sync later.',
+  offline: 'Offline. New readings will sync later, and pairing has to wait.',
   syncNow: 'Sync now',
   syncNowLabel: 'Sync {{name}} now',
   syncing: 'Syncing…',
@@ -23,7 +23,7 @@ export const devices = {
     'It will stop sending data to Jaeda. Everything recorded so far stays in your account.',
   band: {
     name: 'Smart band',
-    description: 'Steps, heart rate and sleep, recorded all day',
+    description: 'Steps, heart rate and sleep',
     find: 'Find my band',
     scanning: 'Looking for your band',
     scanHint: 'Keep it close to your phone.',
@@ -34,7 +34,7 @@ export const devices = {
   },
   scale: {
     name: 'Body scale',
-    description: 'Weight and body composition, saved as you step on',
+    description: 'Weight, body fat and muscle',
     find: 'Find my scale',
     scanning: 'Looking for your scale',
     scanHint: 'Step on it once to wake it up.',
@@ -93,11 +93,11 @@ export const devices = {
   },
   weighIn: {
     title: 'Is this you?',
-    weight: '{{weight}} kg',
+    weight: '{{weight}}\u00a0kg',
     message:
-      'This is quite different from your last weight, {{weight}} kg. Someone else may have used the scale.',
+      'This is quite different from your last weight, {{weight}}\u00a0kg. Someone else may have used the scale.',
     confirm: 'Yes, save it',
     reject: 'No, not me',
-    received: 'Received {{weight}} kg from your scale.',
+    received: 'Received {{weight}}\u00a0kg from your scale.',
   },
 };

@@ -5,7 +5,8 @@ export const devices: Translation<typeof en> = {
   title: '기기',
   priorityNote: '같은 시간에 기록이 겹치면 밴드 기록을 사용해요.',
   samplesRejected_other: '값이 올바르지 않은 기록 {{count, number}}건은 제외했어요.',
-  offline: '오프라인이에요. 새 기록은 보관했다가 나중에 동기화해요.',
+  offline:
+    '오프라인이에요. 새 기록은 나중에 동기화하고, 기기 추가는 인터넷에 연결된 뒤에 할 수 있어요.',
   syncNow: '지금 동기화',
   syncNowLabel: '{{name}} 지금 동기화',
   syncing: '동기화 중…',
@@ -24,7 +25,7 @@ export const devices: Translation<typeof en> = {
   unpairMessage: '이 기기의 새 기록을 더 이상 받지 않아요. 지금까지의 기록은 그대로 남아요.',
   band: {
     name: '스마트 밴드',
-    description: '걸음 수, 심박수, 수면을 하루 종일 기록해요',
+    description: '걸음 수, 심박수, 수면을 기록해요',
     find: '내 밴드 찾기',
     scanning: '밴드를 찾고 있어요',
     scanHint: '밴드를 휴대폰 가까이에 두세요.',
@@ -35,7 +36,7 @@ export const devices: Translation<typeof en> = {
   },
   scale: {
     name: '체성분 체중계',
-    description: '올라서기만 하면 체중과 체성분을 저장해요',
+    description: '체중, 체지방, 근육량을 기록해요',
     find: '내 체중계 찾기',
     scanning: '체중계를 찾고 있어요',
     scanHint: '체중계에 한 번 올라서서 켜 주세요.',
@@ -91,10 +92,10 @@ export const devices: Translation<typeof en> = {
   },
   weighIn: {
     title: '본인의 기록이 맞나요?',
-    weight: '{{weight}} kg',
-    message: '지난 체중 {{weight}} kg과 차이가 커요. 다른 사람이 체중계를 썼을 수도 있어요.',
+    weight: '{{weight}}\u00a0kg',
+    message: '지난 체중 {{weight}}\u00a0kg과 차이가 커요. 다른 사람이 체중계를 썼을 수도 있어요.',
     confirm: '네, 저장할게요',
     reject: '제가 아니에요',
-    received: '체중계에서 {{weight}} kg을 받았어요.',
+    received: '체중계에서 {{weight}}\u00a0kg을 받았어요.',
   },
 };

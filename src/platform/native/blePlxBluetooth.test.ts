@@ -18,6 +18,7 @@ function mockDevice() {
     ],
     readCharacteristicForService: async () => ({ value: 'Ug==' }),
     writeCharacteristicWithResponseForService: jest.fn(),
+    onDisconnected: jest.fn((_listener: () => void) => ({ remove: jest.fn() })),
     cancelConnection: jest.fn(async () => undefined),
   };
   mockConnectToDevice.mockResolvedValue(device);
@@ -45,6 +46,16 @@ it('encodes a write as base64', async () => {
     '2a19',
     'Af8=',
   );
+});
+
+it('reports a disconnection once', async () => {
+  const device = mockDevice();
+  const connection = await createBlePlxBluetooth().connect('band');
+  const listener = jest.fn();
+  connection.onDisconnect(listener);
+  device.onDisconnected.mock.lastCall?.[0]();
+  await connection.disconnect();
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('disconnects when service discovery fails', async () => {

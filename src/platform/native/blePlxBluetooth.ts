@@ -45,6 +45,17 @@ async function disconnectDevice(device: Device): Promise<void> {
 }
 
 function createConnection(device: Device, addresses: Set<string>): GattConnection {
+  const disconnectListeners = new Set<() => void>();
+  // The library's subscription is per device id, and would outlive this connection.
+  const disconnection = device.onDisconnected(notifyDisconnect);
+
+  function notifyDisconnect(): void {
+    const listeners = [...disconnectListeners];
+    disconnectListeners.clear();
+    disconnection.remove();
+    listeners.forEach(listener => listener());
+  }
+
   return {
     hasCharacteristic: address => addresses.has(formatAddress(address)),
     async read({ serviceUuid, characteristicUuid }) {
@@ -72,10 +83,14 @@ function createConnection(device: Device, addresses: Set<string>): GattConnectio
       return () => subscription.remove();
     },
     onDisconnect(listener) {
-      const subscription = device.onDisconnected(() => listener());
-      return () => subscription.remove();
+      disconnectListeners.add(listener);
+      return () => disconnectListeners.delete(listener);
     },
-    disconnect: () => disconnectDevice(device),
+    async disconnect() {
+      await disconnectDevice(device);
+      // iOS reports no disconnection when the radio is switched off.
+      notifyDisconnect();
+    },
   };
 }
 

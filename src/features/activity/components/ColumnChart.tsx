@@ -10,8 +10,8 @@ const AXIS_BASELINE = CHART_HEIGHT - 5;
 const VALUE_AXIS_WIDTH = 46;
 const MAX_BAR_WIDTH = 24;
 const BAR_WIDTH_RATIO = 0.62;
-/** A label is centred only on a column that is wide enough to keep it inside the chart. */
-const MIN_CENTERED_COLUMN_WIDTH = 24;
+/** A label is centred on its column unless that would push it past the left edge. */
+const LABEL_HALF_WIDTH = 13;
 
 export interface BarLayout {
   x: number;
@@ -66,7 +66,6 @@ export function ColumnChart({
       {({ width }) => {
         const columnWidth = getColumnWidth(width);
         const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
-        const isCentered = columnWidth >= MIN_CENTERED_COLUMN_WIDTH;
         return (
           <>
             {gridLines.map(({ value, label, isGoal }) => (
@@ -81,12 +80,13 @@ export function ColumnChart({
             ))}
             {columns.map(({ axisLabel, renderBar }, index) => {
               const x = (index + 0.5) * columnWidth;
+              const isCentered = x >= LABEL_HALF_WIDTH;
               return (
                 <Fragment key={index}>
                   {renderBar({ x, width: barWidth, scaleY })}
                   {axisLabel !== null && (
                     <ChartLabel
-                      x={isCentered ? x : x - barWidth / 2}
+                      x={isCentered ? x : 0}
                       y={AXIS_BASELINE}
                       anchor={isCentered ? 'middle' : 'start'}
                     >

@@ -62,7 +62,7 @@ export function HeartRateCard({ activity: { days }, period }: ActivityCardProps)
         title={t('heartRate.title')}
         columns={columns}
         domain={[minimum, maximum]}
-        gridLines={computeTicks(minimum, maximum, 4).map(value => ({
+        gridLines={computeTicks(minimum, maximum, 5).map(value => ({
           value,
           label: format.number(value),
         }))}

@@ -29,6 +29,8 @@ export function PeriodPicker({ period }: { period: Period }): ReactElement {
           icon={ChevronLeft}
           accessibilityLabel={t(`period.previous.${length}`)}
           onPress={() => period.shiftPeriod(-1)}
+          tone="primary"
+          style={styles.arrow}
         />
         <Text variant="headline" align="center" aria-live="polite" style={styles.label}>
           {length === 'day' ? dayLabel : format.dateRange(from, to)}
@@ -38,10 +40,16 @@ export function PeriodPicker({ period }: { period: Period }): ReactElement {
           accessibilityLabel={t(`period.next.${length}`)}
           disabled={to >= today}
           onPress={() => period.shiftPeriod(1)}
+          tone="primary"
+          style={styles.arrow}
         />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  // Without a circle, the left arrow is not mistaken for the back button above it.
+  arrow: { borderWidth: 0, backgroundColor: 'transparent' },
+});

@@ -1,30 +1,23 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChartLegend, Pill } from '../../../components';
+import { Pill } from '../../../components';
 import { BAND_TONES } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useTheme } from '../../../hooks/useTheme';
-import { getStageColors, SLEEP_STAGES } from '../utils/sleepStages';
 import { computeAverage } from '../utils/summaries';
 import { Hypnogram } from './Hypnogram';
 import { MetricCard, type ActivityCardProps } from './MetricCard';
+import { StageBreakdown } from './StageBreakdown';
 import { WeeklySleepChart } from './WeeklySleepChart';
 
 export function SleepCard({ activity: { days }, period }: ActivityCardProps): ReactElement {
   const { t } = useTranslation('activity');
   const format = useFormatters();
-  const stageColors = getStageColors(useTheme());
   const isWeek = period.length === 'week';
   const sleepMinutes = computeAverage(days.map(day => day.sleepMinutes));
   const band = isWeek ? undefined : days[0]?.sleepBand;
   const segments = days[0]?.sleepSegments ?? [];
   const dayTitle = t(period.from === period.today ? 'sleep.lastNight' : 'sleep.title');
-
-  const legendItems = SLEEP_STAGES.map(stage => ({
-    color: stageColors[stage],
-    label: `${t(`sleep.stages.${stage}`)} ${format.duration(computeAverage(days.map(day => day.sleepStages?.[stage])) ?? 0)}`,
-  }));
 
   return (
     <MetricCard
@@ -40,7 +33,7 @@ export function SleepCard({ activity: { days }, period }: ActivityCardProps): Re
       ) : (
         segments.length > 0 && <Hypnogram segments={segments} />
       )}
-      <ChartLegend items={legendItems} />
+      <StageBreakdown days={days} />
     </MetricCard>
   );
 }

@@ -8,5 +8,7 @@ export async function readBatteryLevel(connection: GattConnection): Promise<numb
   if (!connection.hasCharacteristic(GATT.batteryLevel)) {
     return null;
   }
-  return tryParseFrame(parseBatteryFrame, await connection.read(GATT.batteryLevel));
+  // A refused read must not fail the sync that it is part of.
+  const frame = await connection.read(GATT.batteryLevel).catch(() => null);
+  return frame && tryParseFrame(parseBatteryFrame, frame);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useOnForeground } from '../../../hooks/useOnForeground';
 import { useCurrentUser } from '../../../services/account/useCurrentUser';
 import type { DeviceKind } from '../store/deviceStore';
 import { useDevices } from './useDevices';
@@ -43,6 +44,8 @@ export function useSyncLifecycle(): void {
   const isBluetoothOn = useDeviceState(state => state.bluetoothStatus === 'on');
 
   useEffect(() => (isForeground ? sync.startSchedule() : undefined), [sync, isForeground]);
+  // Returning from `inactive` does not restart the schedule, but may follow a permission prompt.
+  useOnForeground(() => sync.bluetoothMonitor.checkPermission());
   useDeviceConnection('band', isForeground && isBluetoothOn);
   useDeviceConnection('scale', isForeground && isBluetoothOn);
 }

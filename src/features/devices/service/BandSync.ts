@@ -61,8 +61,7 @@ export class BandSync {
   }
 
   private async setUpConnection(connection: GattConnection): Promise<void> {
-    const removeListener = connection.onDisconnect(() => {
-      removeListener();
+    connection.onDisconnect(() => {
       this.session = null;
       this.clearLiveHeartRate();
     });

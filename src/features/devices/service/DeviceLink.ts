@@ -76,12 +76,7 @@ export class DeviceLink {
     if (this.isClosed) {
       return;
     }
-    const disconnection = new Promise<void>(resolve => {
-      const removeListener = connection.onDisconnect(() => {
-        removeListener();
-        resolve();
-      });
-    });
+    const disconnection = new Promise<void>(resolve => connection.onDisconnect(resolve));
     await this.options.setUpConnection(connection);
     this.failureCount = 0;
     this.setStatus('connected');
