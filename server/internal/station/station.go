@@ -52,10 +52,11 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 }
 
 // NormalizeText composes text (NFC), trims it and reduces each run of whitespace to one space.
-// Invisible format characters, which pasted text often carries, are removed.
+// Invisible format characters, which pasted text often carries, are removed, except the joiners
+// that emoji and some scripts need.
 func NormalizeText(text string) string {
 	visibleText := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Cf, character) {
+		if unicode.Is(unicode.Cf, character) && !unicode.Is(unicode.Join_Control, character) {
 			return -1
 		}
 		return character

@@ -32,6 +32,9 @@ func ReadRows(file io.Reader, encodingName string) ([]station.ImportRow, error) 
 	if err != nil {
 		return nil, err
 	}
+	if strings.TrimSpace(text) == "" {
+		return nil, errors.New("file is empty")
+	}
 	reader, columns, err := findHeader(text)
 	if err != nil {
 		return nil, err

@@ -1,6 +1,7 @@
 package stationcsv
 
 import (
+	"errors"
 	"fmt"
 	"strconv"
 	"strings"
@@ -8,6 +9,7 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
+	"jaeda/internal/apperror"
 	"jaeda/internal/station"
 )
 
@@ -37,7 +39,12 @@ func parseRow(columns header, cells []string) (station.ImportRow, error) {
 			return station.ImportRow{}, err
 		}
 	}
-	return row, station.ValidateTexts(row.Name, row.Address, row.Hours)
+	err = station.ValidateTexts(row.Name, row.Address, row.Hours)
+	// The API's error code means nothing on the command line.
+	if codedError, isCoded := errors.AsType[*apperror.Error](err); isCoded {
+		err = errors.New(codedError.Message)
+	}
+	return row, err
 }
 
 func parseCoordinates(latitudeText, longitudeText string) (latitude, longitude float64, err error) {
