@@ -94,7 +94,7 @@ func startServer(t *testing.T, environment Environment, clock *clocktest.Clock, 
 
 	server := &Server{
 		App: instance, Config: cfg, DB: instance.DB, Clock: clock, Mailbox: mailbox, Log: log, URL: serverURL,
-		t: t, environment: environment, httpClient: &http.Client{Transport: &http.Transport{}},
+		t: t, environment: environment, httpClient: &http.Client{Transport: &http.Transport{ExpectContinueTimeout: WaitTimeout}},
 	}
 	server.serve(listener)
 	return server

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"math"
 	"net/mail"
 	"net/url"
 	"strings"
@@ -115,6 +116,9 @@ func (s SMTP) validate() error {
 	var errs []error
 	if s.TLS != SMTPStartTLS && s.TLS != SMTPImplicitTLS && s.TLS != SMTPNoTLS {
 		errs = append(errs, fmt.Errorf("SMTP_TLS must be starttls, tls or none, got %q", s.TLS))
+	}
+	if s.Port < 1 || s.Port > math.MaxUint16 {
+		errs = append(errs, fmt.Errorf("SMTP_PORT must be from 1 to 65535, got %d", s.Port))
 	}
 	if _, err := mail.ParseAddress(s.From); err != nil {
 		errs = append(errs, fmt.Errorf("SMTP_FROM must be an email address, got %q", s.From))
