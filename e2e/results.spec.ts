@@ -110,6 +110,19 @@ test('deleting a result updates the health index', async ({ app, page, member })
   await expect(page.getByTestId('health-index')).toHaveText('100');
 });
 
+test('a tap outside the confirm sheet keeps the result', async ({ app, page, member }) => {
+  const sessionId = await saveSession(member, READINGS.high);
+  await app.open(member);
+  await app.navigate('SessionDetail', { sessionId });
+  await page.getByRole('button', { name: 'Delete this result' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).hover();
+
+  await page.mouse.click(195, 200);
+
+  await expect(page.getByTestId('confirm-sheet')).toBeHidden();
+  await expect(page.getByTestId('reading-bloodPressure')).toBeVisible();
+});
+
 test('touching a trend shows the nearest result', async ({ app, page, member }) => {
   await saveSession(member, { systolic: 138, diastolic: 86 }, subtractDays(150));
   const sessionId = await saveSession(member, READINGS.high);

@@ -15,7 +15,7 @@ export class FakeClipboard implements Clipboard {
 export class FakeLinks implements Links {
   readonly openedUrls: string[] = [];
   /** The schemes that an installed app handles. */
-  schemes = ['http', 'https'];
+  schemes = ['http', 'https', 'tel'];
   private readonly onOpen?: (url: string) => void;
 
   constructor(onOpen?: (url: string) => void) {

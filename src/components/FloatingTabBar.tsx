@@ -12,15 +12,20 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
+import { useTheme } from '../hooks/useTheme';
+import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 const TAB_ICONS = { Home: House, Results: ClipboardList, Stations: MapPin, Missions: Target };
 
+const SCRIM_HEIGHT = 48;
+
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean) {
@@ -35,6 +40,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <View style={styles.scrim}>
+        <GradientFill colors={[colors.page, colors.page]} direction="vertical" startOpacity={0} />
+      </View>
+      <View style={styles.scrimBase} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof typeof TAB_ICONS;
@@ -75,6 +84,23 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     bottom: 0,
     paddingHorizontal: spacing.xl,
     pointerEvents: 'box-none',
+  },
+  // Fades the content out behind the bar, so that no text shows around the home indicator.
+  scrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    height: SCRIM_HEIGHT,
+    pointerEvents: 'none',
+  },
+  scrimBase: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: SCRIM_HEIGHT,
+    bottom: 0,
+    backgroundColor: colors.page,
   },
   bar: {
     flexDirection: 'row',

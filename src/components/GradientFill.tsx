@@ -7,10 +7,15 @@ import type { Gradient } from '../constants/theme';
 interface GradientFillProps {
   colors: Gradient;
   direction?: 'vertical' | 'diagonal';
+  startOpacity?: number;
 }
 
 /** Fills its parent, which needs `overflow: 'hidden'` when it has rounded corners. */
-export function GradientFill({ colors, direction = 'diagonal' }: GradientFillProps): ReactElement {
+export function GradientFill({
+  colors,
+  direction = 'diagonal',
+  startOpacity = 1,
+}: GradientFillProps): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.fill]}>
@@ -23,7 +28,7 @@ export function GradientFill({ colors, direction = 'diagonal' }: GradientFillPro
             x2={direction === 'diagonal' ? 1 : 0}
             y2={1}
           >
-            <Stop offset={0} stopColor={colors[0]} />
+            <Stop offset={0} stopColor={colors[0]} stopOpacity={startOpacity} />
             <Stop offset={1} stopColor={colors[1]} />
           </LinearGradient>
         </Defs>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Line, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { fonts, radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -91,23 +91,29 @@ export function CapsuleBar({ x, top, bottom, width, color }: CapsuleBarProps): R
 export function ChartLegend({
   items,
 }: {
-  items: readonly { label: string; color: string }[];
+  items: readonly { label: string; color: string; isDashed?: boolean }[];
 }): ReactElement {
   return (
-    <Row wrap gap={0} style={styles.legend}>
-      {items.map(({ label, color }) => (
+    <View style={styles.legend}>
+      {items.map(({ label, color, isDashed }) => (
         <Row key={label} gap={6}>
-          <View style={[styles.swatch, { backgroundColor: color }]} />
+          {isDashed ? (
+            <Svg width={12} height={2}>
+              <Line x1={0} x2={12} y1={1} y2={1} stroke={color} strokeDasharray={[4, 4]} />
+            </Svg>
+          ) : (
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+          )}
           <Text variant="caption" color="muted">
             {label}
           </Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   swatch: { width: 8, height: 8, borderRadius: radius.pill },
 });

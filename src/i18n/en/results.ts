@@ -40,6 +40,7 @@ export const results = {
     single: 'Measure again to see your trend.',
     average: 'The line shows the average of {{count, number}} results.',
     normalRange: 'Normal range',
+    normalLimit: 'Normal limit',
     summary_one: '{{metric}}: {{last}} on {{lastDate}}.',
     summary_other:
       '{{metric}}: {{count, number}} results, from {{first}} on {{firstDate}} to {{last}} on {{lastDate}}.',

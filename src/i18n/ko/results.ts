@@ -41,6 +41,7 @@ export const results: Translation<typeof en> = {
     single: '한 번 더 재면 변화를 볼 수 있어요.',
     average: '선은 {{count, number}}회 측정한 값의 평균이에요.',
     normalRange: '정상 범위',
+    normalLimit: '정상 상한',
     summary_other:
       '{{metric}}: {{count, number}}회 측정, 처음 {{firstDate}} {{first}}, 마지막 {{lastDate}} {{last}}.',
   },

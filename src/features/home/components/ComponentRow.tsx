@@ -45,7 +45,7 @@ export function ComponentRow({
           <Pill tone={BAND_TONES[band]} label={formatBand(component)} />
         </Row>
         <Text variant="caption" color="muted">
-          {`${t('breakdown.points', { score })} · ${formatAgeEffect(component)}`}
+          {`${t('breakdown.score', { score })} · ${formatAgeEffect(component)}`}
         </Text>
       </View>
     </Pressable>

@@ -64,6 +64,10 @@ export function ImprovementCard({ score }: { score: Schemas['Score'] }): ReactEl
       />
     );
   }
+  // The usual advice lowers a value, which would harm a member whose value is too low.
+  const isLow = score.components.some(
+    ({ type, band }) => type === improvement.type && band === 'low',
+  );
   return (
     <Card tone="primary" testID="improvement-card">
       <View style={styles.texts}>
@@ -81,7 +85,7 @@ export function ImprovementCard({ score }: { score: Schemas['Score'] }): ReactEl
         <Projection label={t('score.index')} from={index} to={improvement.index} />
         <Projection label={t('score.bodyAge')} from={bodyAge} to={improvement.bodyAge} />
       </Row>
-      <Text style={styles.habit}>{t(`breakdown.habits.${improvement.type}`)}</Text>
+      <Text style={styles.habit}>{t(`breakdown.habits.${isLow ? 'low' : improvement.type}`)}</Text>
     </Card>
   );
 }

@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  value: { fontSize: 20, lineHeight: 26 },
+  value: { fontSize: 20, lineHeight: 26, letterSpacing: 0 },
 });

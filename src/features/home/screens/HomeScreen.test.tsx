@@ -90,6 +90,13 @@ test('a metric card opens Activity at its metric', async () => {
   });
 });
 
+test('the member code stays reachable when Home fails to load', async () => {
+  await renderWithProviders(<HomeScreen />);
+  await screen.findByText('We couldn’t load this');
+
+  expect(screen.getByRole('button', { name: 'Show member code' })).toBeOnTheScreen();
+});
+
 test('offline, the loaded data stays under the banner', async () => {
   const { standIns } = await renderHome({ latestSession: buildSession() });
   await screen.findByText('City Hall Station');

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, QueryState, Row, Screen, SectionHeader, Skeleton } from '../../../components';
-import { radius } from '../../../constants/theme';
+import { Button, QueryState, Screen, SectionHeader } from '../../../components';
 import { useSyncNow } from '../../devices';
 import { SessionCard } from '../../results';
 import { GettingStarted } from '../components/GettingStarted';
@@ -16,17 +14,15 @@ import { ScoreSkeleton } from '../components/ScoreSkeleton';
 import { useHome } from '../hooks/useHome';
 import { hasActivityData, isHomeEmpty, type HomeSummary } from '../utils/homeSummary';
 
-function HomeSkeleton(): ReactElement {
+function MemberCodeButton(): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
   return (
-    <>
-      <ScoreSkeleton />
-      <Skeleton height={54} radius={radius.button} />
-      <Row>
-        {[0, 1, 2].map(index => (
-          <Skeleton key={index} height={114} radius={radius.card} style={styles.metricSkeleton} />
-        ))}
-      </Row>
-    </>
+    <Button
+      label={t('showMemberCode')}
+      icon={QrCodeIcon}
+      onPress={() => navigation.navigate('MemberCode')}
+    />
   );
 }
 
@@ -37,11 +33,7 @@ function HomeContent({ home }: { home: HomeSummary }): ReactElement {
   return (
     <>
       <ScoreCard score={home.score} onPress={() => navigation.navigate('ScoreBreakdown')} />
-      <Button
-        label={t('showMemberCode')}
-        icon={QrCodeIcon}
-        onPress={() => navigation.navigate('MemberCode')}
-      />
+      <MemberCodeButton />
       {isHomeEmpty(home) ? (
         <GettingStarted needsStation needsDevice />
       ) : (
@@ -79,11 +71,11 @@ export function HomeScreen(): ReactElement {
       header={<HomeHeader home={query.data} />}
       onRefresh={() => Promise.all([syncNow(), query.refetch()])}
     >
-      <QueryState query={query} skeleton={<HomeSkeleton />}>
+      <QueryState query={query} skeleton={<ScoreSkeleton />}>
         {home => <HomeContent home={home} />}
       </QueryState>
+      {/* A member at a station needs the code even when Home does not load. */}
+      {!query.data && <MemberCodeButton />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ metricSkeleton: { flex: 1 } });

@@ -38,8 +38,13 @@ function ReadingPill({ reading }: { reading: Reading }): ReactElement {
 /** Shows every reading of a short session; of a longer one, those outside the normal range. */
 function ReadingPills({ readings }: { readings: Reading[] }): ReactElement {
   const { t } = useTranslation('results');
+  // A weight has the band of its BMI, so one pill stands for both.
+  const hasWeight = readings.some(({ kind }) => kind === 'weight');
+  const distinctReadings = readings.filter(({ kind }) => !hasWeight || kind !== 'bmi');
   const notableReadings =
-    readings.length > MAX_PILL_COUNT ? readings.filter(isOutsideNormal) : readings;
+    distinctReadings.length > MAX_PILL_COUNT
+      ? distinctReadings.filter(isOutsideNormal)
+      : distinctReadings;
   const hiddenCount = notableReadings.length - MAX_PILL_COUNT;
   return (
     <Row wrap gap={6}>

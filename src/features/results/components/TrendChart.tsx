@@ -50,10 +50,12 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
   const normalRanges = reading.items.flatMap(
     item => item.bandRanges?.filter(range => range.band === 'normal') ?? [],
   );
-  const [minValue, maxValue] = computeValueDomain(
-    trends.flatMap(trend => trend.points.map(point => point.value)),
-    normalRanges.flatMap(range => [range.from, range.to]).filter(limit => limit !== undefined),
-  );
+  const values = trends.flatMap(trend => trend.points.map(point => point.value));
+  const upperLimits = normalRanges.flatMap(range => range.to ?? []);
+  const lowerLimits = normalRanges.flatMap(range => range.from ?? []);
+  const [minValue, maxValue] = isPair
+    ? computeValueDomain([...values, ...upperLimits], [])
+    : computeValueDomain(values, [...lowerLimits, ...upperLimits]);
   const scaleY = createLinearScale([minValue, maxValue], [PLOT_BOTTOM, PLOT_TOP]);
   const scaleLimit = (limit: number) => scaleY(Math.min(Math.max(limit, minValue), maxValue));
 
@@ -65,8 +67,8 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
   }
 
   function formatPoint(index: number): string {
-    const values = trends.flatMap(trend => trend.points[index]?.value ?? []);
-    return `${formatValues(reading.kind, values)} ${formatUnit(reading.unit)}`;
+    const pointValues = trends.flatMap(trend => trend.points[index]?.value ?? []);
+    return `${formatValues(reading.kind, pointValues)} ${formatUnit(reading.unit)}`;
   }
 
   function getTargets(width: number): ChartTarget[] {
@@ -78,6 +80,29 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
         .filter(Boolean)
         .join(' · '),
     }));
+  }
+
+  // One series' shaded range would pass for the other's, so a pair gets limit lines in its colours.
+  function renderNormalRange(
+    range: Schemas['BandRange'],
+    index: number,
+    plotWidth: number,
+  ): ReactElement {
+    const top = scaleLimit(range.to ?? maxValue);
+    const bottom = scaleLimit(range.from ?? minValue);
+    return isPair ? (
+      <ChartGridLine key={index} y={top} x1={0} x2={plotWidth} color={seriesColors[index]} />
+    ) : (
+      <Rect
+        key={index}
+        y={top}
+        width={plotWidth}
+        height={bottom - top}
+        rx={4}
+        fill={tones.success.graphic}
+        fillOpacity={0.12}
+      />
+    );
   }
 
   function renderPlot({
@@ -92,21 +117,6 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
     const highlightedIndex = selectedIndex ?? times.indexOf(Date.parse(measuredAt));
     return (
       <>
-        {normalRanges.map((range, index) => {
-          const top = scaleLimit(range.to ?? maxValue);
-          const height = scaleLimit(range.from ?? minValue) - top;
-          return (
-            <Rect
-              key={index}
-              y={top}
-              width={plotWidth}
-              height={height}
-              rx={4}
-              fill={tones.success.graphic}
-              fillOpacity={0.12}
-            />
-          );
-        })}
         {computeTicks(minValue, maxValue, 6).map(tick => (
           <ChartGridLine
             key={tick}
@@ -116,6 +126,7 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
             label={format.number(tick)}
           />
         ))}
+        {normalRanges.map((range, index) => renderNormalRange(range, index, plotWidth))}
         {listMonthTicks(new Date(from), new Date(to)).map(month => (
           <ChartLabel key={month.getTime()} x={scaleX(month.getTime())} y={CHART_HEIGHT - 4}>
             {format.month(month)}
@@ -152,7 +163,9 @@ export function TrendChart({ reading, trends, measuredAt }: TrendChartProps): Re
     label: t(`common:metrics.${item.type}`),
     color: seriesColors[index],
   }));
-  const normalLegendItem = { label: t('trend.normalRange'), color: `${tones.success.graphic}66` };
+  const normalLegendItem = isPair
+    ? { label: t('trend.normalLimit'), color: tones.neutral.text, isDashed: true }
+    : { label: t('trend.normalRange'), color: `${tones.success.graphic}66` };
 
   return (
     <>
