@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openWithDevices, stepOnScale } from '../support/devices';
 import { defineScenarios } from '../support/scenarios';
 
 export const scenarios = defineScenarios({
@@ -45,6 +46,15 @@ export const scenarios = defineScenarios({
     await app.navigate('Settings');
     await page.getByRole('button', { name: app.t('settings:signOut.confirm') }).click();
     await page.getByText(app.t('settings:signOut.title')).waitFor();
+  },
+
+  'sign-out-unsent': async ({ app, page, member }) => {
+    await openWithDevices(app, member, ['scale']);
+    await app.setOnline(false);
+    await stepOnScale(page, 71.2);
+    await app.navigate('Settings');
+    await page.getByRole('button', { name: app.t('settings:signOut.confirm') }).click();
+    await page.getByText(app.t('settings:signOut.unsentMessage')).waitFor();
   },
 
   deletion: async ({ app, backend, page, member }) => {
