@@ -20,6 +20,8 @@ interface ConfirmSheetProps {
   loading?: boolean;
   confirmDisabled?: boolean;
   error?: unknown;
+  /** A control that enables confirming. It stays beside the buttons while the content scrolls. */
+  acknowledgement?: ReactNode;
   onConfirm: () => unknown;
   onClose: () => void;
   onHidden?: () => void;
@@ -37,6 +39,7 @@ export function ConfirmSheet({
   loading = false,
   confirmDisabled = false,
   error,
+  acknowledgement,
   onConfirm,
   onClose,
   onHidden,
@@ -59,6 +62,7 @@ export function ConfirmSheet({
       footer={
         <>
           <InlineError error={error} />
+          {acknowledgement}
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}

@@ -6,7 +6,7 @@ export const auth: Translation<typeof en> = {
   welcome: {
     title: '무료로 재고,\n건강한 습관을 만들어요.',
     message: '가까운 측정소에서 건강을 확인하고, 걷기와 물 마시기로 선물도 받아 보세요.',
-    healthIndex: '건강 지수',
+    healthIndex: '건강관리지수',
     steps: '걸음 수',
     missionDone: '미션 완료',
     continueWithEmail: '이메일로 시작하기',
@@ -62,7 +62,7 @@ export const auth: Translation<typeof en> = {
     },
     purpose: {
       title: '이용 목적',
-      message: '측정 결과와 건강 지수, 신체 나이를 보여 드리고 미션 달성을 확인하는 데 써요.',
+      message: '측정 결과와 건강관리지수, 신체 나이를 보여 드리고 미션 달성을 확인하는 데 써요.',
     },
     retention: {
       title: '보유 기간',

@@ -3,12 +3,14 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card, Gauge, IconTile, Text, type IconComponent } from '../../../components';
 import { spacing, type Tone } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
 
+/** On a shorter screen they would push the headline out of view. */
+const MIN_HEIGHT_FOR_FLOATING_CARDS = 720;
 const PICTURED = { index: 84, bloodPressure: '116/76', stepCount: 7240, points: 100 };
 
 interface FloatingCardProps {
@@ -36,24 +38,40 @@ function FloatingCard({ icon, tone, label, value, style }: FloatingCardProps): R
   );
 }
 
+function GaugeCard(): ReactElement {
+  const { t } = useTranslation('auth');
+  const styles = useStyles();
+  return (
+    <Card style={styles.gaugeCard}>
+      <Gauge value={PICTURED.index} width={180}>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1}>
+          {t('welcome.healthIndex')}
+        </Text>
+        <Text variant="display" maxFontSizeMultiplier={1}>
+          {PICTURED.index}
+        </Text>
+      </Gauge>
+    </Card>
+  );
+}
+
 /** A decorative picture of the product. Its text does not scale, like that of an image. */
 export function WelcomeIllustration(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const format = useFormatters();
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
 
+  if (height / fontScale < MIN_HEIGHT_FOR_FLOATING_CARDS) {
+    return (
+      <View aria-hidden>
+        <GaugeCard />
+      </View>
+    );
+  }
   return (
     <View aria-hidden style={styles.illustration}>
-      <Card style={styles.gaugeCard}>
-        <Gauge value={PICTURED.index} width={180}>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1}>
-            {t('welcome.healthIndex')}
-          </Text>
-          <Text variant="display" maxFontSizeMultiplier={1}>
-            {PICTURED.index}
-          </Text>
-        </Gauge>
-      </Card>
+      <GaugeCard />
       <FloatingCard
         icon={HeartPulse}
         tone="violet"

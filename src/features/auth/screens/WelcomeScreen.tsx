@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, GradientFill, InlineError, Logo, Row, Screen, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
@@ -13,16 +13,11 @@ import { SignOutNotice } from '../components/SignOutNotice';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 import { usePasskeySignIn } from '../hooks/useSignIn';
 
-/** On a shorter screen the headline comes first, so that it is visible without scrolling. */
-const MIN_HEIGHT_FOR_ILLUSTRATION_FIRST = 720;
-
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { gradients } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
   const { passkeys } = useDependencies();
   const passkeySignIn = usePasskeySignIn();
-  const isHeadlineFirst = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION_FIRST;
 
   return (
     <Screen
@@ -65,7 +60,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       }
     >
       <SignOutNotice />
-      <View style={[styles.pitch, isHeadlineFirst && styles.reversed]}>
+      <View style={styles.pitch}>
         <WelcomeIllustration />
         <View style={styles.texts}>
           <Text role="heading" variant="title">
@@ -83,6 +78,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   appName: { flex: 1 },
   pitch: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.lg },
-  reversed: { flexDirection: 'column-reverse' },
   texts: { gap: spacing.md },
 });

@@ -1,6 +1,5 @@
 import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -63,13 +62,21 @@ export function DeleteAccountSheet({ visible, onClose }: DeleteAccountSheetProps
     <ConfirmSheet
       visible={visible}
       destructive
-      icon={Trash}
       title={t('deletion.title')}
       message={t('deletion.message')}
       confirmLabel={t('deletion.confirm')}
       confirmDisabled={!isSummaryCurrent || !isAcknowledged}
       loading={deleteAccount.isPending}
       error={deleteAccount.error}
+      acknowledgement={
+        isSummaryCurrent && (
+          <Checkbox
+            label={t('deletion.acknowledge')}
+            checked={isAcknowledged}
+            onChange={setIsAcknowledged}
+          />
+        )
+      }
       onConfirm={() => deleteAccount.mutate()}
       onClose={onClose}
       onHidden={resetSheet}
@@ -81,16 +88,7 @@ export function DeleteAccountSheet({ visible, onClose }: DeleteAccountSheetProps
           <Button variant="secondary" label={t('common:retry')} onPress={summary.refetch} />
         </>
       )}
-      {isSummaryCurrent && (
-        <>
-          <LossList {...summary.data} />
-          <Checkbox
-            label={t('deletion.acknowledge')}
-            checked={isAcknowledged}
-            onChange={setIsAcknowledged}
-          />
-        </>
-      )}
+      {isSummaryCurrent && <LossList {...summary.data} />}
     </ConfirmSheet>
   );
 }

@@ -27,9 +27,9 @@ export function ProfileCard({ onEdit }: { onEdit: () => void }): ReactElement {
   return (
     <Card onPress={onEdit} accessibilityLabel={`${t('profile:edit.title')}, ${email}`}>
       <Row gap={spacing.md}>
-        <IconTile icon={UserRound} size="large" />
+        <IconTile icon={UserRound} />
         <View style={styles.identity}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {email}
           </Text>
           <Text variant="caption" color="muted">
