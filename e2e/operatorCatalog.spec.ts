@@ -126,6 +126,7 @@ test('an unreachable water goal is refused beside its field, then saved once cor
   await expect(page.getByText('Members can’t reach this goal.')).toBeVisible();
 
   await page.getByLabel('Goal').fill('8');
+  // A second press within 500 ms counts as a double tap and is ignored.
   await expect(async () => {
     await page.getByRole('button', { name: 'Save' }).click();
     await expect(page.getByText('Saved', { exact: true })).toBeVisible({ timeout: 1000 });

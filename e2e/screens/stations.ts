@@ -33,10 +33,11 @@ export const scenarios = defineScenarios({
 
   'map-country': async ({ page, app, backend, member }) => {
     await openSeededTab({ page, app, backend, member });
-    await page.mouse.move(60, 400);
+    const y = page.viewportSize()!.height * 0.42;
+    await page.mouse.move(60, y);
     await page.mouse.wheel(0, 2950);
     await page.mouse.down();
-    await page.mouse.move(20, 250, { steps: 8 });
+    await page.mouse.move(20, y - 110, { steps: 8 });
     await page.mouse.up();
   },
 

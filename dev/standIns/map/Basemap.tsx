@@ -16,11 +16,11 @@ import {
 
 const PALETTES = {
   light: { water: '#BFDFFA', land: '#E9EDF3', road: '#FFFFFF', park: '#D2EBD5', label: '#5B6475' },
-  dark: { water: '#0C2740', land: '#1A2130', road: '#2D364A', park: '#183127', label: '#A9B1C2' },
+  dark: { water: '#0A2238', land: '#252E41', road: '#3B4660', park: '#22402F', label: '#A9B1C2' },
 };
 
-/** Below this scale, only the largest cities have room for a label. */
-const ALL_LABELS_SCALE = 50_000;
+/** Below this scale, the labels of neighboring cities overlap. */
+const MIN_LABEL_SCALE = 60_000;
 const LABEL_OFFSET_PIXELS = 42;
 
 interface BasemapProps {
@@ -35,7 +35,7 @@ export const Basemap = memo(({ camera, frame, isDark }: BasemapProps): ReactElem
     rings.map(ring => `${createLinePath(camera, frame, ring)}Z`).join('');
   const landPath = createLandPath(SOUTH_KOREA);
   const grids = createGrids(camera, frame);
-  const cities = CITIES.filter(city => city.weight >= 5 || camera.scale >= ALL_LABELS_SCALE);
+  const cities = camera.scale >= MIN_LABEL_SCALE ? CITIES : [];
 
   return (
     <Svg aria-hidden width={frame.width} height={frame.height}>

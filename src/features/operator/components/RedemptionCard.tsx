@@ -73,4 +73,4 @@ export function RedemptionCard({
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -8,6 +8,8 @@ import { navigationRef } from '../../../navigation/navigationRef';
 import type { Gift, OperatorRedemption } from '../service/operatorService';
 import { RedemptionQueueScreen } from './RedemptionQueueScreen';
 
+jest.useFakeTimers();
+
 const GIFT: Gift = {
   id: 'gift-1',
   name: { ko: '아메리카노', en: 'Americano' },

@@ -7,6 +7,8 @@ import { renderWithProviders } from '../../../../dev/testing/renderWithProviders
 import type { Station } from '../service/stationService';
 import { StationsScreen } from './StationsScreen';
 
+jest.useFakeTimers();
+
 const CITY_HALL: Station = {
   id: 'city-hall',
   name: 'City Hall Station',
