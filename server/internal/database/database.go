@@ -37,7 +37,7 @@ func Open(cfg config.Database, clock clock.Clock, logger *slog.Logger) (*gorm.DB
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureTypes))
 	// With fewer idle than open connections, database/sql reconnects constantly under load.
 	pool.SetMaxOpenConns(cfg.DatabasePoolSize)
 	pool.SetMaxIdleConns(cfg.DatabasePoolSize)
@@ -81,7 +81,8 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	return connectionConfig, nil
 }
 
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+func configureTypes(_ context.Context, connection *pgx.Conn) error {
+	registerUUIDEncoding(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -52,7 +52,7 @@ func (s *Service) GetDetail(ctx context.Context, user account.User, sessionID uu
 	body := buildBody(user, row.Session.ReferenceHeightCm)
 	bandRanges := map[metric.Type][]metric.BandRange{}
 	for measurementType := range row.Session.Values {
-		bandRanges[measurementType] = metric.ListBandRanges(measurementType, row.Session.Values, body)
+		bandRanges[measurementType] = metric.ListBandRanges(measurementType, metric.Values(row.Session.Values), body)
 	}
 	return Detail{Session: row.Session.toSession(user), BandRanges: bandRanges, PreviousValues: row.PreviousValues}, nil
 }

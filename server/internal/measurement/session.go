@@ -49,10 +49,10 @@ func NewService(db *gorm.DB, clock clock.Clock, scores *score.Service, files *Fi
 	return &Service{db: db, clock: clock, scores: scores, files: files}
 }
 
-// sessionColumns gathers values and files as JSON, so that any number of sessions is one statement.
+// sessionColumns aggregates values and files, so that any number of sessions is one statement.
 const sessionColumns = `sessions.id, sessions.source, sessions.station_id, sessions.measured_at, sessions.reference_height_cm,
 	(SELECT name FROM stations WHERE id = sessions.station_id) AS station_name,
-	(SELECT json_object_agg(type, value) FROM measurements WHERE session_id = sessions.id) AS values,
+	(SELECT string_agg(type || ' ' || value, ' ') FROM measurements WHERE session_id = sessions.id) AS values,
 	(SELECT json_agg(files ORDER BY position) FROM measurement_files AS files WHERE session_id = sessions.id) AS files`
 
 // sessionRow receives sessionColumns.
@@ -63,12 +63,12 @@ type sessionRow struct {
 	StationName       *string
 	MeasuredAt        time.Time
 	ReferenceHeightCm float64
-	Values            metric.Values `gorm:"serializer:json"`
+	Values            scannedValues `gorm:"type:text"`
 	Files             []File        `gorm:"serializer:json"`
 }
 
 func (r sessionRow) toSession(user account.User) Session {
-	items := metric.ClassifyValues(r.Values, buildBody(user, r.ReferenceHeightCm))
+	items := metric.ClassifyValues(metric.Values(r.Values), buildBody(user, r.ReferenceHeightCm))
 	return Session{
 		ID:          r.ID,
 		Source:      r.Source,

@@ -23,16 +23,16 @@ type TrendPoint struct {
 	Band       metric.Band
 }
 
-// Only the band of muscle depends on the height, so the other types skip that look-up.
+// The CASE expressions skip the look-ups that the type's band does not need.
 const selectTrendSQL = `
-	SELECT points.measured_at, points.value, counterparts.value AS counterpart_value,
-		CASE WHEN points.type = 'muscleKg'
+	SELECT measured_at, value,
+		CASE WHEN @counterpart <> ''
+			THEN (SELECT value FROM measurements WHERE session_id = points.session_id AND type = @counterpart) END AS counterpart_value,
+		CASE WHEN type = 'muscleKg'
 			THEN (SELECT reference_height_cm FROM measurement_sessions WHERE id = points.session_id) END AS reference_height_cm
 	FROM measurements AS points
-	LEFT JOIN measurements AS counterparts ON counterparts.session_id = points.session_id
-		AND counterparts.user_id = @user_id AND counterparts.type = @counterpart AND counterparts.measured_at >= @from
-	WHERE points.user_id = @user_id AND points.type = @type AND points.measured_at >= @from
-	ORDER BY points.measured_at, points.session_id`
+	WHERE user_id = @user_id AND type = @type AND measured_at >= @from
+	ORDER BY measured_at, session_id`
 
 // GetTrend returns the member's values of one type over the last monthCount months.
 func (s *Service) GetTrend(ctx context.Context, user account.User, measurementType metric.Type, monthCount int) (Trend, error) {

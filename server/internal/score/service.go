@@ -2,29 +2,24 @@ package score
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"jaeda/internal/account"
 	"jaeda/internal/calendar"
 	"jaeda/internal/clock"
 )
 
-// Record is a member's row of health_scores. Its JSON form is that of to_json(health_scores),
-// so that another package's statement can select it as one column.
+// Record is the part of a health_scores row from which the score is served. Its JSON form is that
+// of to_json(health_scores), so that another package's statement can select it as one column.
 type Record struct {
-	UserID          uuid.UUID     `json:"user_id" gorm:"primaryKey"`
-	ComputedAt      time.Time     `json:"computed_at"`
-	LocalDate       calendar.Date `json:"local_date"`
-	RealAge         int           `json:"real_age"`
-	HealthIndex     *int          `json:"health_index"`
-	BodyAge         *int          `json:"body_age"`
-	InputsSessionID *uuid.UUID    `json:"inputs_session_id"`
-	Components      []Component   `json:"components" gorm:"serializer:json"`
+	LocalDate  calendar.Date `json:"local_date"`
+	RealAge    int           `json:"real_age"`
+	Components []Component   `json:"components" gorm:"serializer:json"`
 }
 
 // TableName implements gorm's Tabler.
@@ -44,7 +39,7 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 // GetScore returns the member's score as of today.
 func (s *Service) GetScore(ctx context.Context, user account.User) (Score, error) {
 	var record Record
-	if err := s.db.WithContext(ctx).Where("user_id = ?", user.ID).Find(&record).Error; err != nil {
+	if err := s.db.WithContext(ctx).Select("local_date", "real_age", "components").Where("user_id = ?", user.ID).Find(&record).Error; err != nil {
 		return Score{}, fmt.Errorf("read the score of user %s: %w", user.ID, err)
 	}
 	return s.ResolveRecord(ctx, user, record)
@@ -80,6 +75,14 @@ const selectInputsSQL = `
 		 FROM (SELECT CAST(@today AS date) - local_date AS days_ago, step_count, sleep_minutes FROM daily_summaries
 		       WHERE user_id = @user_id AND local_date BETWEEN @first_date AND @today) AS days) AS days`
 
+const upsertScoreSQL = `
+	INSERT INTO health_scores (user_id, computed_at, local_date, real_age, health_index, body_age, inputs_session_id, components)
+	VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+	ON CONFLICT (user_id) DO UPDATE SET
+		computed_at = excluded.computed_at, local_date = excluded.local_date, real_age = excluded.real_age,
+		health_index = excluded.health_index, body_age = excluded.body_age,
+		inputs_session_id = excluded.inputs_session_id, components = excluded.components`
+
 // Recompute stores the member's score in tx, which holds the member's lock.
 func Recompute(tx *gorm.DB, user account.User, now time.Time) (Score, error) {
 	today := calendar.DateOf(now.In(user.GetLocation()))
@@ -92,16 +95,12 @@ func Recompute(tx *gorm.DB, user account.User, now time.Time) (Score, error) {
 	}
 
 	result := ComputeScore(current.buildComponents(), user.GetAge(now))
-	err = tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&Record{
-		UserID:          user.ID,
-		ComputedAt:      now,
-		LocalDate:       today,
-		RealAge:         result.RealAge,
-		HealthIndex:     result.Index,
-		BodyAge:         result.BodyAge,
-		InputsSessionID: findNewestSessionID(result.Components),
-		Components:      result.Components,
-	}).Error
+	components, err := json.Marshal(result.Components)
+	if err != nil {
+		return Score{}, fmt.Errorf("encode the score components of user %s: %w", user.ID, err)
+	}
+	err = tx.Exec(upsertScoreSQL, user.ID, now, today, result.RealAge, result.Index, result.BodyAge,
+		findNewestSessionID(result.Components), string(components)).Error
 	if err != nil {
 		return Score{}, fmt.Errorf("store the score of user %s: %w", user.ID, err)
 	}
