@@ -65,6 +65,7 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.keyboardArea, { paddingTop: insets.top + spacing.xxl }]}
       >
@@ -100,7 +101,7 @@ export function Sheet({
 
 const useStyles = createStyles(({ colors, shadow }) => ({
   modal: { margin: 0 },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     gap: spacing.md,
