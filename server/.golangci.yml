@@ -23,6 +23,9 @@ linters:
     rules:
       - path: (_test\.go|test/)
         linters: [gosec]
+      # The test client runs in other goroutines, where require must not end the test.
+      - path: apitest/client\.go
+        text: require-error
 
 formatters:
   enable:

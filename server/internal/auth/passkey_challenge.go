@@ -8,6 +8,7 @@ import (
 
 	"github.com/go-webauthn/webauthn/webauthn"
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"jaeda/internal/apperror"
@@ -34,14 +35,14 @@ func (s *PasskeyService) admitCeremony(ctx context.Context, clientIP string) err
 	return challengeLimit.Consume(s.db.WithContext(ctx), s.clock.Now(), hashLimitSubject(s.limitKey, groupClientIP(clientIP)))
 }
 
-func (s *PasskeyService) storeChallenge(ctx context.Context, userID *uuid.UUID, sessionData webauthn.SessionData) error {
+func (s *PasskeyService) storeChallenge(db *gorm.DB, userID *uuid.UUID, sessionData webauthn.SessionData) error {
 	row := passkeyChallenge{
 		Challenge:   sessionData.Challenge,
 		UserID:      userID,
 		SessionData: sessionData,
 		ExpiresAt:   s.clock.Now().Add(challengeLifetime),
 	}
-	if err := s.db.WithContext(ctx).Create(&row).Error; err != nil {
+	if err := db.Create(&row).Error; err != nil {
 		return fmt.Errorf("store a passkey challenge: %w", err)
 	}
 	return nil

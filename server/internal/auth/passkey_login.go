@@ -22,7 +22,7 @@ func (s *PasskeyService) BeginLogin(ctx context.Context, clientIP string) (*prot
 	if err != nil {
 		return nil, fmt.Errorf("begin a passkey sign-in: %w", err)
 	}
-	return options, s.storeChallenge(ctx, nil, *sessionData)
+	return options, s.storeChallenge(s.db.WithContext(ctx), nil, *sessionData)
 }
 
 // FinishLogin verifies the authenticator's assertion and signs its owner in.
@@ -39,7 +39,7 @@ func (s *PasskeyService) FinishLogin(ctx context.Context, credentialJSON []byte)
 	var signIn SignIn
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var passkey Passkey
-		if err := tx.Where("credential_id = ?", []byte(assertion.RawID)).Take(&passkey).Error; err != nil {
+		if err := tx.Where("credential_id = ?", assertion.RawID).Take(&passkey).Error; err != nil {
 			return err
 		}
 		user, err := account.LockUser(tx, passkey.UserID)

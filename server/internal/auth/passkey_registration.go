@@ -35,7 +35,12 @@ func (s *PasskeyService) BeginRegistration(ctx context.Context, user account.Use
 	if err != nil {
 		return nil, fmt.Errorf("begin a passkey registration: %w", err)
 	}
-	return options, s.storeChallenge(ctx, &user.ID, *sessionData)
+	return options, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := account.LockUser(tx, user.ID); err != nil {
+			return err
+		}
+		return s.storeChallenge(tx, &user.ID, *sessionData)
+	})
 }
 
 // FinishRegistration verifies the authenticator's response and stores the passkey.

@@ -49,8 +49,8 @@ func TestConcurrentMigrationsApplyEachFileOnce(t *testing.T) {
 		require.NoError(t, err)
 		group.Go(func() {
 			count, err := database.Migrate(t.Context(), pool)
-			assert.NoError(t, err)
 			appliedCount.Add(int64(count))
+			assert.NoError(t, err)
 		})
 	}
 	group.Wait()

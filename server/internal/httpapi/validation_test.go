@@ -12,16 +12,9 @@ import (
 	"jaeda/internal/httpapi"
 )
 
-func createStationWithKey(operator *apitest.Client) httpapi.OperatorStation {
-	return apitest.Decode[httpapi.OperatorStation](operator.Post("/operator/stations", apitest.JSON{
-		"name": "City Hall", "lat": 37.5, "lng": 127, "address": "Seoul", "hours": "", "metrics": []string{"weight"}, "active": true,
-	}))
-}
-
 // createClientForEveryRoute returns a client with an operator's token and a station's key.
 func createClientForEveryRoute(server *apitest.Server) *apitest.Client {
-	operator := server.CreateOperator()
-	return operator.WithHeader("X-Station-Key", *createStationWithKey(operator).APIKey)
+	return server.CreateOperator().WithHeader("X-Station-Key", server.CreateStation().Key)
 }
 
 func TestEveryRouteRefusesAnUnusableBody(t *testing.T) {
