@@ -19,8 +19,6 @@ import (
 
 // Handler implements every operation of the contract, in one file per resource.
 type Handler struct {
-	StrictServerInterface
-
 	DB           *gorm.DB
 	Accounts     *account.Service
 	AuthSessions *auth.SessionService
