@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import type { Schemas } from '../../src/services/api/types';
@@ -68,10 +69,15 @@ function createDaySamples(midnight: Date, getRandom: () => number): Sample[] {
 export async function seedActivity({ api }: TestAccount): Promise<void> {
   const getRandom = createRandom(7_000_123);
   const now = new Date();
+  const today = startOfDay(now);
   const samples = Array.from({ length: DAY_COUNT }, (_, daysAgo) =>
-    createDaySamples(subDays(startOfDay(now), daysAgo), getRandom),
+    createDaySamples(subDays(today, daysAgo), getRandom),
   )
     .flat()
     .filter(sample => new Date(sample.end) <= now);
+  // Home would show no steps after a seed in the early morning.
+  if (now.getHours() <= FIRST_ACTIVE_HOUR) {
+    samples.push(createSample('steps', today, differenceInMinutes(now, today) + 1, 1240));
+  }
   await api.post('/device-samples', { body: { samples } });
 }

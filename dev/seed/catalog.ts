@@ -5,7 +5,7 @@ import { generateStations } from './stations';
 
 /** The station that the preview's controls and `npm run station` upload from. */
 export const STAND_IN_STATION: Schemas['NewStation'] = {
-  name: '시청 광장 스테이션 (City Hall Plaza)',
+  name: 'City Hall Plaza',
   address: '서울 중구 세종대로 110',
   lat: 37.5663,
   lng: 126.9779,

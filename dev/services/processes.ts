@@ -43,6 +43,8 @@ export async function startProcess(options: ProcessOptions): Promise<ProcessServ
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(child, 'exit');
+  // Covers the exits that skip `stop`: an uncaught error, or Vite's own SIGTERM handler.
+  process.once('exit', () => child.kill());
 
   async function stop() {
     child.kill();
