@@ -25,21 +25,21 @@ type Overview struct {
 // The heart rate has no upper date bound: after a move west, the latest one is on a date after today.
 const overviewQuery = `
 SELECT
-	(SELECT step_count FROM daily_summaries WHERE user_id = @user AND local_date = @today),
+	(SELECT step_count FROM daily_summaries WHERE user_id = input.user_id AND local_date = input.today),
 	heart_rate.heart_rate_latest, heart_rate.heart_rate_latest_at,
 	sleep.local_date, sleep.sleep_minutes,
 	GREATEST(
-		(SELECT last_sync_at FROM activity_states WHERE user_id = @user),
-		(SELECT max(last_sync_at) FROM devices WHERE user_id = @user))
-FROM (SELECT) AS single_row
-LEFT JOIN (
+		(SELECT last_sync_at FROM activity_states WHERE user_id = input.user_id),
+		(SELECT max(last_sync_at) FROM devices WHERE user_id = input.user_id))
+FROM (SELECT ?::uuid, ?::date, ?::date) AS input (user_id, today, oldest_date)
+LEFT JOIN LATERAL (
 	SELECT heart_rate_latest, heart_rate_latest_at FROM daily_summaries
-	WHERE user_id = @user AND local_date >= @oldest AND heart_rate_latest IS NOT NULL
+	WHERE user_id = input.user_id AND local_date >= input.oldest_date AND heart_rate_latest IS NOT NULL
 	ORDER BY heart_rate_latest_at DESC LIMIT 1
 ) AS heart_rate ON true
-LEFT JOIN (
+LEFT JOIN LATERAL (
 	SELECT local_date, sleep_minutes FROM daily_summaries
-	WHERE user_id = @user AND local_date BETWEEN @oldest AND @today AND sleep_minutes IS NOT NULL
+	WHERE user_id = input.user_id AND local_date BETWEEN input.oldest_date AND input.today AND sleep_minutes IS NOT NULL
 	ORDER BY local_date DESC LIMIT 1
 ) AS sleep ON true`
 
@@ -48,7 +48,7 @@ func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview,
 	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
 	var overview Overview
 	err := s.db.WithContext(ctx).
-		Raw(overviewQuery, map[string]any{"user": user.ID, "today": today, "oldest": today - overviewDays}).
+		Raw(overviewQuery, user.ID, today, today-overviewDays).
 		Row().
 		Scan(&overview.StepCount, &overview.HeartRate, &overview.HeartRateAt, &overview.SleepDate, &overview.SleepMinutes, &overview.LastSyncAt)
 	if err != nil {

@@ -61,31 +61,34 @@ type boardRows struct {
 const boardQuery = `
 SELECT json_build_object(
 	'items', (SELECT json_agg(item) FROM (
-		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, m.revision, current.period_start,
+		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, m.revision,
+			CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END AS period_start,
 			COALESCE(p.progress, 0) AS progress, COALESCE(p.status, 'open') AS status,
 			CASE WHEN p.status <> 'open' THEN p.target ELSE m.target END AS target,
 			CASE WHEN p.status <> 'open' THEN p.points ELSE m.points END AS points
 		FROM missions m
-		CROSS JOIN LATERAL (
-			SELECT CASE m.period WHEN 'daily' THEN CAST(@today AS date) ELSE CAST(@monday AS date) END AS period_start
-		) AS current
-		LEFT JOIN mission_progress p ON p.user_id = @user AND p.period_start IN (@today, @monday)
-			AND p.period_start = current.period_start AND p.mission_id = m.id
+		LEFT JOIN mission_progress p ON p.user_id = input.user_id AND p.mission_id = m.id
+			AND p.period_start IN (input.today, input.monday)
+			AND p.period_start = CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END
 		WHERE m.active
 		UNION ALL
 		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, NULL, p.period_start, p.progress, p.status, p.target, p.points
 		FROM mission_progress p
 		JOIN missions m ON m.id = p.mission_id
-		WHERE p.user_id = @user AND p.status = 'completed' AND p.period_start >= @oldest
-			AND NOT (m.active AND p.period_start = CASE m.period WHEN 'daily' THEN CAST(@today AS date) ELSE CAST(@monday AS date) END)
+		WHERE p.user_id = input.user_id AND p.status = 'completed' AND p.period_start >= input.oldest_start
+			AND NOT (m.active AND p.period_start = CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END)
 	) AS item),
-	'water_tap_ids', json_agg(id) FILTER (WHERE mission_id IS NULL),
-	'check_in_ids', json_agg(id) FILTER (WHERE mission_id IS NOT NULL),
+	'water_tap_ids', taps.water_tap_ids,
+	'check_in_ids', taps.check_in_ids,
 	'streaks', (SELECT json_agg(json_build_object('first_date', first_date, 'last_date', last_date))
-		FROM streaks WHERE user_id = @user AND last_date >= CAST(@monday AS date) - 1),
-	'mission_revisions', (SELECT mission_revisions FROM mission_states WHERE user_id = @user))
-FROM mission_taps
-WHERE user_id = @user AND local_date = @today`
+		FROM streaks WHERE user_id = input.user_id AND last_date >= input.monday - 1),
+	'mission_revisions', (SELECT mission_revisions FROM mission_states WHERE user_id = input.user_id))
+FROM (SELECT ?::uuid, ?::date, ?::date, ?::date) AS input (user_id, today, monday, oldest_start),
+LATERAL (
+	SELECT json_agg(id) FILTER (WHERE mission_id IS NULL) AS water_tap_ids,
+		json_agg(id) FILTER (WHERE mission_id IS NOT NULL) AS check_in_ids
+	FROM mission_taps WHERE user_id = input.user_id AND local_date = input.today
+) AS taps`
 
 // GetBoard returns the member's missions. It takes one statement, except on the member's first
 // visit after a change of the catalog.
@@ -112,9 +115,7 @@ func (s *Service) GetBoard(ctx context.Context, user account.User) (Board, error
 
 func loadBoardRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (boardRows, error) {
 	var document []byte
-	err := db.Raw(boardQuery, map[string]any{
-		"user": userID, "today": today, "monday": today.WeekStart(), "oldest": findOldestClaimableStart(today),
-	}).Row().Scan(&document)
+	err := db.Raw(boardQuery, userID, today, today.WeekStart(), findOldestClaimableStart(today)).Row().Scan(&document)
 	if err != nil {
 		return boardRows{}, fmt.Errorf("load missions: %w", err)
 	}
