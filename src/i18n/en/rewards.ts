@@ -1,1 +1,55 @@
-export const rewards = {};
+export const rewards = {
+  title: 'Points & Gifts',
+  balance: 'My points',
+  earnedThisWeek: '{{points}} this week',
+  earnHint: 'Complete missions to earn more',
+  tabs: { gifts: 'Gifts', redemptions: 'My gifts', history: 'History' },
+  gift: {
+    soldOut: 'Sold out',
+    stockLeft: '{{count, number}} left',
+    pointsToGo: '{{points, number}} to go',
+  },
+  empty: {
+    gifts: { title: 'No gifts right now', message: 'Keep your points. New gifts will appear here.' },
+    redemptions: {
+      title: 'No gifts yet',
+      message: 'Gifts you get with your points appear here.',
+      action: 'Browse gifts',
+    },
+    history: {
+      title: 'No points yet',
+      message: 'Complete a mission to earn your first points.',
+      action: 'See missions',
+    },
+  },
+  reasons: { mission: 'Mission', redemption: 'Gift', refund: 'Refund' },
+  redeem: {
+    message: 'Your points are used right away. You can cancel until we send the gift.',
+    insufficient: 'You need {{points}} more for this gift. Complete missions to get there.',
+    soldOut: 'This gift is sold out. Please check again later.',
+    offline: 'Connect to the internet to get this gift.',
+    cost: 'This gift',
+    balanceAfter: 'Points left',
+    confirm: 'Get it for {{points}}',
+    done: 'Your gift has been requested.',
+  },
+  statuses: { requested: 'Requested', fulfilled: 'Ready', cancelled: 'Cancelled' },
+  detail: {
+    title: 'My gift',
+    progress: 'Progress',
+    requested: 'Gift requested',
+    preparing: 'Getting it ready',
+    preparingHint: 'We’ll let you know when it’s ready.',
+    fulfilled: 'Ready to use',
+    cancelled: 'Cancelled, {{points}} refunded',
+    note: 'Your voucher or pickup details',
+  },
+  cancel: {
+    action: 'Cancel request',
+    title: 'Cancel this request?',
+    message: 'You get {{points}} back right away, and {{name}} won’t be sent.',
+    offline: 'Connect to the internet to cancel this request.',
+    keep: 'Keep it',
+    done: '{{points}} is back in your balance.',
+  },
+};

@@ -1,0 +1,2 @@
+export { RedemptionDetailScreen } from './screens/RedemptionDetailScreen';
+export { RewardsScreen } from './screens/RewardsScreen';
