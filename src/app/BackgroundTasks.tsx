@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PasskeyOfferSheet } from '../features/auth';
 import { DeviceSyncTask } from '../features/devices';
+import { ClaimCelebration } from '../features/missions';
 import { useProfileSync } from '../features/profile';
 import { useEventNotifications, useReminders } from '../features/settings';
 import { usePushConnection } from '../services/push/usePushConnection';
@@ -16,6 +17,7 @@ export function BackgroundTasks(): ReactElement {
 
   return (
     <>
+      <ClaimCelebration />
       <DeviceSyncTask />
       <PasskeyOfferSheet />
     </>

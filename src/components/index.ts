@@ -5,6 +5,7 @@ export { CapsuleBar, ChartGridLine, ChartLabel, ChartLegend } from './charts/Cha
 export { computeTicks, createLinearScale, type Interval } from './charts/scales';
 export { Checkbox } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
+export { Coin } from './Coin';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
@@ -31,7 +32,7 @@ export { PointsBadge } from './PointsBadge';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { QrCode } from './QrCode';
-export { QueryState } from './QueryState';
+export { QueryState, type QuerySnapshot } from './QueryState';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { ScreenIntro } from './ScreenIntro';

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -8,6 +10,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Ticket from 'lucide-react-native/icons/ticket';
+import X from 'lucide-react-native/icons/x';
 import type { Schemas } from '../services/api/types';
 import type { Tone } from './theme';
 
@@ -29,4 +32,10 @@ export const GIFT_CATEGORY_STYLES: Record<Schemas['GiftCategory'], CatalogStyle>
   culture: { icon: Ticket, tone: 'violet' },
   health: { icon: HeartPulse, tone: 'danger' },
   other: { icon: Gift, tone: 'indigo' },
+};
+
+export const REDEMPTION_STATUS_STYLES: Record<Schemas['RedemptionStatus'], CatalogStyle> = {
+  requested: { icon: Clock, tone: 'primary' },
+  fulfilled: { icon: Check, tone: 'success' },
+  cancelled: { icon: X, tone: 'neutral' },
 };

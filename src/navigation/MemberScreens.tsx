@@ -5,6 +5,7 @@ import { ScoreBreakdownScreen } from '../features/home';
 import { MemberCodeScreen } from '../features/memberCode';
 import { EditProfileScreen } from '../features/profile';
 import { ManualEntryScreen, SessionDetailScreen } from '../features/results';
+import { RedemptionDetailScreen, RewardsScreen } from '../features/rewards';
 import {
   DisclaimerTextScreen,
   NotificationSettingsScreen,
@@ -22,6 +23,9 @@ export const memberScreens = (
     <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
     <RootStack.Screen name="ManualEntry" component={ManualEntryScreen} />
     <RootStack.Screen name="ScoreBreakdown" component={ScoreBreakdownScreen} />
+
+    <RootStack.Screen name="Rewards" component={RewardsScreen} />
+    <RootStack.Screen name="RedemptionDetail" component={RedemptionDetailScreen} />
 
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -9,6 +9,8 @@ export type TabParamList = {
   Missions: undefined;
 };
 
+export type RewardsTab = 'gifts' | 'redemptions' | 'history';
+
 export type RootStackParamList = {
   Welcome: undefined;
   EmailEntry: undefined;
@@ -27,7 +29,7 @@ export type RootStackParamList = {
   Activity: { metric?: 'steps' | 'heartRate' | 'sleep' } | undefined;
   Devices: undefined;
 
-  Rewards: { tab?: 'gifts' | 'redemptions' | 'history' } | undefined;
+  Rewards: { tab?: RewardsTab } | undefined;
   RedemptionDetail: { redemptionId: string };
 
   Settings: undefined;

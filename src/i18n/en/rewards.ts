@@ -10,7 +10,10 @@ export const rewards = {
     pointsToGo: '{{points, number}} to go',
   },
   empty: {
-    gifts: { title: 'No gifts right now', message: 'Keep your points. New gifts will appear here.' },
+    gifts: {
+      title: 'No gifts right now',
+      message: 'Keep your points. New gifts will appear here.',
+    },
     redemptions: {
       title: 'No gifts yet',
       message: 'Gifts you get with your points appear here.',

@@ -10,11 +10,17 @@ export function useOfflineQueue(): OfflineQueue {
   return useAccount().queue;
 }
 
-/** Returns the unsent payloads of `kind`, oldest first. Other kinds cause no render. */
-export function usePendingEntries<Payload>(kind: QueueKind<Payload>): Payload[] {
+/** Returns the unsent payloads of `kind` that match, oldest first. Others cause no render. */
+export function usePendingEntries<Payload>(
+  kind: QueueKind<Payload>,
+  matchesPayload: (payload: Payload) => boolean = () => true,
+): Payload[] {
   const { log } = useOfflineQueue();
   const selectPayloads = useShallow((entries: readonly QueueEntry[]) =>
-    entries.filter(entry => entry.kindName === kind.name).map(entry => entry.payload as Payload),
+    entries
+      .filter(entry => entry.kindName === kind.name)
+      .map(entry => entry.payload as Payload)
+      .filter(matchesPayload),
   );
   return useSyncExternalStore(log.subscribe, () => selectPayloads(log.getEntries()));
 }

@@ -2,13 +2,11 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
+import { computeRolloverDelayMs, storeMissionBoard } from '../../missions';
 import { fetchHome, fetchScore } from '../service/homeService';
 import type { HomeSummary } from '../utils/homeSummary';
 
 const HOME_KEY = ['home'];
-
-/** Limits the polling of a phone whose clock is ahead of the server's. */
-const MIN_REFETCH_INTERVAL_MS = 60_000;
 
 function selectSummary({ missions: _missions, ...summary }: Schemas['Home']): HomeSummary {
   return summary;
@@ -19,12 +17,14 @@ export function useHome(): UseQueryResult<HomeSummary> {
   const api = useApi();
   return useQuery({
     queryKey: HOME_KEY,
-    queryFn: ({ signal }) => fetchHome(api, signal),
+    async queryFn({ client, signal }) {
+      const home = await fetchHome(api, signal);
+      storeMissionBoard(client, home.missions);
+      return home;
+    },
     select: selectSummary,
     refetchInterval: ({ state: { data } }) =>
-      data
-        ? Math.max(Date.parse(data.missions.dayEndsAt) - Date.now(), MIN_REFETCH_INTERVAL_MS)
-        : false,
+      data ? computeRolloverDelayMs(data.missions) : false,
   });
 }
 

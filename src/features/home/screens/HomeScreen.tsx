@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, Screen, SectionHeader } from '../../../components';
 import { useSyncNow } from '../../devices';
+import { TodayMissionsCard } from '../../missions';
 import { SessionCard } from '../../results';
 import { GettingStarted } from '../components/GettingStarted';
 import { HomeHeader } from '../components/HomeHeader';
@@ -39,6 +40,7 @@ function HomeContent({ home }: { home: HomeSummary }): ReactElement {
       ) : (
         <MetricCards home={home} />
       )}
+      <TodayMissionsCard />
       {home.latestSession && (
         <>
           <SectionHeader

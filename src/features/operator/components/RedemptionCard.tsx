@@ -1,20 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Pill, Row, Text } from '../../../components';
-import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
+import { GIFT_CATEGORY_STYLES, REDEMPTION_STATUS_STYLES } from '../../../constants/catalog';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { OperatorRedemption } from '../service/operatorService';
 import { RecordCard } from './RecordCard';
-
-const STATUS_STYLES = {
-  requested: { icon: Clock, tone: 'primary' },
-  fulfilled: { icon: Check, tone: 'success' },
-  cancelled: { icon: X, tone: 'neutral' },
-} as const;
 
 interface RedemptionCardProps {
   redemption: OperatorRedemption;
@@ -39,7 +31,7 @@ export function RedemptionCard({
         <>
           <Pill tone="points" label={format.points(redemption.cost)} />
           <Pill
-            {...STATUS_STYLES[status]}
+            {...REDEMPTION_STATUS_STYLES[status]}
             label={format.dateTime(fulfilledAt ?? cancelledAt ?? createdAt)}
           />
         </>
