@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryState } from '@tanstack/react-query';
 import type { ApiError } from '../api/ApiError';
 
 declare module '@tanstack/react-query' {
@@ -19,6 +19,14 @@ function shouldRetryQuery(failureCount: number, error: ApiError): boolean {
   return failureCount < 1 && error.isRetryable && error.code !== 'timeout' && error.status !== 429;
 }
 
+/** No connectivity event announces the end of a server outage, so cached screens poll for it. */
+export function getRecoveryIntervalMs({
+  data,
+  error,
+}: QueryState<unknown, ApiError>): number | false {
+  return data !== undefined && error?.isRetryable ? RECOVERY_INTERVAL_MS : false;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -27,9 +35,7 @@ export function createQueryClient(): QueryClient {
         // Garbage collection would also remove a query from the persisted cache.
         gcTime: Infinity,
         retry: shouldRetryQuery,
-        // No connectivity event announces the end of a server outage, so cached screens poll for it.
-        refetchInterval: ({ state }) =>
-          state.data !== undefined && state.error?.isRetryable ? RECOVERY_INTERVAL_MS : false,
+        refetchInterval: ({ state }) => getRecoveryIntervalMs(state),
       },
       // A paused mutation would run unannounced on reconnection. Deferred writes use OfflineQueue.
       mutations: { networkMode: 'always' },

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
+import { getRecoveryIntervalMs } from '../../../services/query/queryClient';
 import { computeRolloverDelayMs, storeMissionBoard } from '../../missions';
 import { fetchHome, fetchScore } from '../service/homeService';
 import type { HomeSummary } from '../utils/homeSummary';

@@ -39,7 +39,7 @@ export function useClaimMission(
       updateCurrentUser(queryClient, { pointsBalance });
       celebrateClaim(mission.points);
     },
-    onError: showErrorToast,
+    onError: error => showErrorToast(error),
     // A claim whose response was lost may still have been paid.
     onSettled() {
       invalidateRoots(queryClient, ['me', 'home', 'missions', 'pointEntries']);

@@ -5,6 +5,7 @@ import type { QuerySnapshot } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import type { ApiError } from '../../../services/api/ApiError';
 import { useApi } from '../../../services/api/useApi';
+import { getRecoveryIntervalMs } from '../../../services/query/queryClient';
 import { BOARD_KEY } from '../service/boardCache';
 import { computeRolloverDelayMs, rollOverBoard, type MissionBoard } from '../utils/periods';
 
@@ -28,7 +29,8 @@ function useBoardQuery<Data = MissionBoard>(options: BoardOptions<Data>): UseQue
 export function useMissionBoard({ enabled = true } = {}): QuerySnapshot<MissionBoard> {
   const { data, dataUpdatedAt, error, isFetching, refetch } = useBoardQuery({
     enabled,
-    refetchInterval: ({ state }) => (state.data ? computeRolloverDelayMs(state.data) : false),
+    refetchInterval: ({ state }) =>
+      getRecoveryIntervalMs(state) || (state.data && computeRolloverDelayMs(state.data)),
   });
   const now = useNow(CLOCK_INTERVAL_MS);
 
@@ -46,6 +48,10 @@ export function useBoardSelector<Data>(select: (board: MissionBoard) => Data): D
   return useBoardQuery({ enabled: false, select }).data;
 }
 
-export function useHasUnclaimedPoints(): boolean {
-  return useBoardSelector(({ items }) => items.some(item => item.status === 'completed')) ?? false;
+export function useHasUnclaimedPoints(enabled: boolean): boolean {
+  const { data } = useBoardQuery({
+    enabled,
+    select: ({ items }) => items.some(item => item.status === 'completed'),
+  });
+  return enabled && data === true;
 }

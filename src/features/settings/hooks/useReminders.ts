@@ -11,8 +11,7 @@ export function useReminders(): void {
   const { t } = useTranslation('notifications');
   const { notifications } = useDependencies();
   const remindsWater = usePreference('remindsWater');
-  const remindsUnclaimedPoints = usePreference('remindsUnclaimedPoints');
-  const hasUnclaimedPoints = useHasUnclaimedPoints() && remindsUnclaimedPoints;
+  const hasUnclaimedPoints = useHasUnclaimedPoints(usePreference('remindsUnclaimedPoints'));
 
   const scheduleReminders = useCallback(() => {
     notifications.replaceReminders(
