@@ -148,3 +148,12 @@ test('a denied health store is explained with a Settings link', async ({ page, a
     'settings',
   ]);
 });
+
+test('the preview controls operate the simulated devices', async ({ page, app, member }) => {
+  await openWithDevices(app, member, ['scale']);
+  await page.setViewportSize({ width: 1280, height: 1100 });
+  await page.reload();
+  await page.getByRole('button', { name: 'Step on the scale' }).click();
+
+  await expect(page.frame('phone')!.getByText('Received 71.2 kg from your scale.')).toBeVisible();
+});
