@@ -1,17 +1,22 @@
 import type { PermissionName, Permissions, PermissionStatus } from '../../src/platform/permissions';
+import type { KeyValueStore } from '../../src/platform/storage';
 
 /** Each permission starts as `requestable`, and a request grants it. */
 export class FakePermissions implements Permissions {
   openSettingsCount = 0;
-  private readonly statuses = new Map<PermissionName, PermissionStatus>();
   private readonly requestResults = new Map<PermissionName, PermissionStatus>();
 
+  /** `store` keeps the statuses across a restart of the app, as a phone does. */
+  constructor(private readonly store: KeyValueStore) {}
+
   getStatus(name: PermissionName): PermissionStatus {
-    return this.statuses.get(name) ?? 'requestable';
+    return (
+      (this.store.getString(`permission.${name}`) as PermissionStatus | undefined) ?? 'requestable'
+    );
   }
 
   setStatus(name: PermissionName, status: PermissionStatus): void {
-    this.statuses.set(name, status);
+    this.store.set(`permission.${name}`, status);
   }
 
   /** Sets the user's answer to the next system prompt for `name`. */

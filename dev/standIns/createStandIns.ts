@@ -69,7 +69,7 @@ export function createStandIns({ apiUrl, webStorage, onOpenUrl }: StandInOptions
     MapView: FakeMapView,
     notifications: new FakeNotifications(),
     passkeys: new BrowserPasskeys(),
-    permissions: new FakePermissions(),
+    permissions: new FakePermissions(backingStore),
     pushChannel,
     sharing: new FakeSharing(),
     splash: new FakeSplash(),
