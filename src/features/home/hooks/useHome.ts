@@ -24,8 +24,8 @@ export function useHome(): UseQueryResult<HomeSummary> {
       return home;
     },
     select: selectSummary,
-    refetchInterval: ({ state: { data } }) =>
-      data ? computeRolloverDelayMs(data.missions) : false,
+    refetchInterval: ({ state }) =>
+      getRecoveryIntervalMs(state) || (state.data && computeRolloverDelayMs(state.data.missions)),
   });
 }
 
