@@ -9,16 +9,19 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Fields whose errors depend on this one, and are validated again when it changes. */
+  deps?: FieldPath<Values>[];
 }
 
 /** Shows the field's error message as it is, so the schema must supply translated messages. */
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  deps,
   error,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   return (
     <TextField
       ref={field.ref}

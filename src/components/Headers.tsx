@@ -20,43 +20,38 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-function HeaderTitles({
-  title,
-  subtitle,
-  variant,
-}: HeaderProps & { variant: 'title' | 'headline' }): ReactElement {
-  return (
-    <View style={styles.titles}>
-      {title ? (
-        <Text
-          role="heading"
-          variant={variant}
-          numberOfLines={2}
-          maxFontSizeMultiplier={variant === 'title' ? 1 : HEADER_MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
-      ) : null}
-      {subtitle ? (
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={2}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        >
-          {subtitle}
-        </Text>
-      ) : null}
-    </View>
-  );
+function Subtitle({ text }: { text: string | undefined }): ReactElement | null {
+  return text ? (
+    <Text
+      variant="caption"
+      color="muted"
+      numberOfLines={2}
+      maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+    >
+      {text}
+    </Text>
+  ) : null;
 }
 
 export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactElement {
   return (
-    <Row style={styles.header}>
-      <HeaderTitles title={title} subtitle={subtitle} variant="title" />
-      {actions}
-    </Row>
+    <View style={styles.header}>
+      <Row style={subtitle ? styles.rowAboveSubtitle : null}>
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
+          >
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </Row>
+      <Subtitle text={subtitle} />
+    </View>
   );
 }
 
@@ -77,7 +72,19 @@ export function StackHeader({
         onPress={handleBack}
         style={styles.backButton}
       />
-      <HeaderTitles title={title} subtitle={subtitle} variant="headline" />
+      <View style={styles.titles}>
+        {title ? (
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : null}
+        <Subtitle text={subtitle} />
+      </View>
       {actions}
     </Row>
   );
@@ -114,6 +121,7 @@ export function SectionHeader({ title, caption, action }: SectionHeaderProps): R
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  rowAboveSubtitle: { marginBottom: -spacing.xs },
   backButton: { marginRight: spacing.xs },
   section: { minHeight: 28 },
   shrinking: { flexShrink: 1 },

@@ -56,7 +56,7 @@ function MetricCard({ metric, text }: MetricCardProps): ReactElement {
             index % 2 === 0 ? (
               <Fragment key={index}>{part}</Fragment>
             ) : (
-              <Text key={index} variant="caption" color="muted">
+              <Text key={index} color="muted" style={styles.unit}>
                 {part}
               </Text>
             ),
@@ -113,4 +113,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   value: { fontSize: 20, lineHeight: 26, letterSpacing: 0 },
+  // The line height equals the value's, because Android applies a nested one to the whole line.
+  unit: { fontSize: 14, lineHeight: 26 },
 });

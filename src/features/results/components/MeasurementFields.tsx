@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -25,6 +25,8 @@ const FIELD_GROUPS = [
   },
   { name: 'other', icon: Activity, tone: 'success', types: ['height', 'stress'] },
 ] as const;
+
+const PRESSURE_FIELDS: FieldPath<ManualEntryValues>[] = ['texts.systolic', 'texts.diastolic'];
 
 const MIN_FIELD_WIDTH = 118;
 
@@ -59,6 +61,7 @@ export function MeasurementFields({ control, rules }: MeasurementFieldsProps): R
                   key={rule.type}
                   control={control}
                   name={`texts.${rule.type}`}
+                  deps={name === 'bloodPressure' ? PRESSURE_FIELDS : undefined}
                   label={t(`common:metrics.${rule.type}`)}
                   suffix={formatUnit(rule.unit)}
                   inputMode={rule.decimals > 0 ? 'decimal' : 'numeric'}

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Weight from 'lucide-react-native/icons/weight';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,11 +57,7 @@ function ReadingPills({ readings }: { readings: Reading[] }): ReactElement {
   );
 }
 
-export const SessionCard = memo(function SessionCard({
-  session,
-}: {
-  session: Schemas['MeasurementSession'];
-}): ReactElement {
+export function SessionCard({ session }: { session: Schemas['MeasurementSession'] }): ReactElement {
   const { t } = useTranslation('results');
   const format = useFormatters();
   const navigation = useNavigation();
@@ -95,6 +91,6 @@ export const SessionCard = memo(function SessionCard({
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({ texts: { flex: 1 } });

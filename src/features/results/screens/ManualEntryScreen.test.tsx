@@ -68,6 +68,16 @@ test.each<[Record<string, string>, string]>([
   expect(listSentSessions(standIns)).toEqual([]);
 });
 
+test('correcting systolic clears the error beside diastolic', async () => {
+  await renderEntry();
+  await submitFields({ Systolic: '70', Diastolic: '90' });
+  await screen.findByText('Must be lower than systolic.');
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Systolic'), '170'));
+
+  expect(screen.queryByText('Must be lower than systolic.')).toBeNull();
+});
+
 test('a time that does not exist is refused', async () => {
   await renderEntry();
   fireEvent.press(screen.getByRole('tab', { name: 'Earlier' }));

@@ -68,6 +68,7 @@ test('advice urgent offers to call 119', async () => {
   const { standIns } = await renderDetail({ advice: 'urgent' });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Call 119' }));
+  await screen.findByTestId('trend-chart');
 
   expect(standIns.links.openedUrls).toEqual(['tel:119']);
 });
