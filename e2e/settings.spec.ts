@@ -25,7 +25,11 @@ test('acceptance check 12: account deletion', async ({ app, backend, page, membe
   await sheet.getByRole('button', { name: 'Delete my account' }).click();
 
   await expect(page.getByText('Your account and all its records have been deleted.')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['jaeda.device.language']);
+  // The permission belongs to the phone, not to the account.
+  expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
+    'jaeda.device.language',
+    'jaeda.permission.notifications',
+  ]);
   await expect(member.api.get('/me')).rejects.toMatchObject({ code: 'token_invalid' });
 
   await signInWithEmail({ app, backend, page }, member.email);
