@@ -28,14 +28,14 @@ type Credential struct {
 	Field string
 }
 
-const selectCredentialSQL = `
+const selectOwnersSQL = `
 	SELECT user_id, expires_at FROM member_codes WHERE code = @value
 	UNION ALL
 	SELECT user_id, expires_at FROM upload_tokens WHERE token_hash = @hash AND station_id = @station_id`
 
 const lockOwnerSQL = `
 	SELECT users.* FROM users
-	WHERE id = (SELECT user_id FROM (` + selectCredentialSQL + `) AS credentials WHERE expires_at > @now)
+	WHERE id = (SELECT user_id FROM (` + selectOwnersSQL + `) AS credentials WHERE expires_at > @now)
 	  AND NOT EXISTS (SELECT FROM rate_limit_counters WHERE key = @limit_key AND count >= @max_count AND expires_at > @now)
 	FOR NO KEY UPDATE`
 
@@ -67,7 +67,7 @@ func (c Credential) RecordFailure(db *gorm.DB, now time.Time) error {
 	var isKnown bool
 	arguments := c.buildArguments(now)
 	arguments["cutoff"] = now.Add(-expiredCredentialGrace)
-	err := db.Raw(`SELECT EXISTS (SELECT FROM (`+selectCredentialSQL+`) AS credentials WHERE expires_at >= @cutoff)`, arguments).
+	err := db.Raw(`SELECT EXISTS (SELECT FROM (`+selectOwnersSQL+`) AS credentials WHERE expires_at >= @cutoff)`, arguments).
 		Find(&isKnown).Error
 	if err != nil {
 		return fmt.Errorf("look up expired %s: %w", c.Field, err)
