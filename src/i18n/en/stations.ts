@@ -13,7 +13,7 @@ export const stations = {
     stress: 'Stress',
   },
   nearMember: 'Nearest to you',
-  nearCapital: 'Near central Seoul',
+  nearCapital: 'Around Seoul',
   searchResults: 'Search results',
   stationCount_one: '{{count, number}} station',
   stationCount_other: '{{count, number}} stations',

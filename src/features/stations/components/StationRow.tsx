@@ -26,17 +26,17 @@ export function StationRow({ station, position, onPress }: StationRowProps): Rea
     >
       <IconTile icon={HeartPulse} tone="primary" />
       <View style={styles.content}>
-        <Row justify="space-between" align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Row wrap gap={spacing.xs} align="flex-start">
+          <Text variant="bodyStrong" style={styles.name}>
             {station.name}
           </Text>
           {position && <DistancePill from={position} to={station} />}
         </Row>
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted">
           {station.address}
         </Text>
         {station.hours !== '' && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted">
             {station.hours}
           </Text>
         )}
@@ -76,5 +76,6 @@ const useStyles = createStyles(({ colors }) => ({
   pressed: { opacity: 0.6 },
   content: { flex: 1 },
   skeletonLines: { gap: spacing.sm },
-  name: { flexShrink: 1, alignSelf: 'center' },
+  // With large text, the distance moves to its own line.
+  name: { flexGrow: 1, flexBasis: '62%', alignSelf: 'center' },
 }));
