@@ -654,6 +654,108 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Redemption' }
         default: { $ref: '#/components/responses/Error' }
+  /reports:
+    get:
+      operationId: listReports
+      tags: [reports]
+      summary: List the unexpired report links, newest first
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createReport
+      tags: [reports]
+      summary: Create a report link for a doctor
+      description: A link lasts 7 days. With 20 unexpired links, the answer is `rate_limited`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewReport' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Report' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/{id}:
+    delete:
+      operationId: revokeReport
+      tags: [reports]
+      summary: Revoke a report link
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /shared-reports/{token}:
+    get:
+      operationId: getReportPage
+      tags: [reports]
+      summary: Get the printable page of a report link
+      security: []
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string } }
+        - name: language
+          in: query
+          description: Defaults to the language of the member.
+          schema: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        '404':
+          description: The link is unknown, expired or revoked, or its account was deleted.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /exports:
+    post:
+      operationId: createExport
+      tags: [reports]
+      summary: Get a signed URL of the member's data, valid for 5 minutes
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewExport' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Export' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/{id}/{format}:
+    get:
+      operationId: downloadExport
+      tags: [reports]
+      summary: Download an export by its signed URL
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - name: format
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/ExportFormat' }
+        - { $ref: '#/components/parameters/Expires' }
+        - { $ref: '#/components/parameters/Signature' }
+      responses:
+        '200':
+          description: A zip archive of three CSV files, or a FHIR R4 Bundle.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+            application/fhir+json: {}
+        default: { $ref: '#/components/responses/Error' }
   /events:
     get:
       operationId: streamEvents
@@ -1922,6 +2024,40 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
         nextCursor: { type: string, nullable: true }
+    NewReport:
+      type: object
+      required: [months]
+      properties:
+        months: { $ref: '#/components/schemas/MonthCount' }
+    Report:
+      type: object
+      required: [id, url, months, createdAt, expiresAt]
+      properties:
+        id: { type: string, format: uuid }
+        url: { type: string }
+        months: { $ref: '#/components/schemas/MonthCount' }
+        createdAt: { type: string, format: date-time }
+        expiresAt: { type: string, format: date-time }
+    ReportList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Report' } }
+        nextCursor: { type: string, nullable: true }
+    ExportFormat:
+      type: string
+      enum: [csv, fhir]
+    NewExport:
+      type: object
+      required: [format]
+      properties:
+        format: { $ref: '#/components/schemas/ExportFormat' }
+    Export:
+      type: object
+      required: [url, expiresAt]
+      properties:
+        url: { type: string }
+        expiresAt: { type: string, format: date-time }
     EventType:
       type: string
       enum: [measurement_session.created, redemption.updated]

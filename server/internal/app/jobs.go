@@ -17,6 +17,7 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "delete-expired-auth-sessions", Interval: time.Hour, Run: services.AuthSessions.DeleteExpired},
 		{Name: "delete-expired-email-codes", Interval: 10 * time.Minute, Run: services.EmailCodes.DeleteExpired},
 		{Name: "delete-expired-passkey-challenges", Interval: 10 * time.Minute, Run: services.Passkeys.DeleteExpiredChallenges},
+		{Name: "delete-expired-reports", Interval: time.Hour, Run: services.Reports.DeleteExpired},
 		{Name: "retry-undelivered-events", Interval: time.Minute, Run: services.Events.RetryUndeliveredEvents},
 		{Name: "delete-old-events", Interval: time.Hour, Run: services.Events.DeleteOldEvents},
 		{Name: "delete-expired-rate-limit-counters", Interval: 10 * time.Minute, Run: func(ctx context.Context) error {

@@ -8,10 +8,12 @@ import (
 	"jaeda/internal/activity"
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
+	"jaeda/internal/export"
 	"jaeda/internal/httpapi"
 	"jaeda/internal/measurement"
 	"jaeda/internal/mission"
 	"jaeda/internal/push"
+	"jaeda/internal/report"
 	"jaeda/internal/reward"
 	"jaeda/internal/score"
 	"jaeda/internal/secret"
@@ -40,6 +42,11 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 	services.Files = measurement.NewFileStore(db, clock, a.Logger, cfg.UploadDirectory)
 	services.FileURLs = secret.NewURLSigner(cfg.PublicURL, secret.DeriveKey(cfg.SecretKey, "file-urls"), clock)
 	services.Measurements = measurement.NewService(db, clock, services.Scores, services.Files)
+
+	services.Reports = report.NewService(db, clock, cfg, services.Measurements)
+	services.Exports = export.NewService(db, clock, cfg, export.Sources{
+		Measurements: services.Measurements, Activity: services.Activity, Rewards: services.Rewards,
+	})
 
 	services.Accounts = account.NewService(db, clock, account.Hooks{
 		BeforeDelete: func(tx *gorm.DB, userID uuid.UUID) error {

@@ -63,6 +63,7 @@ func (f deletionFixture) fillMemberTables(t *testing.T, email string) *apitest.C
 	postWaterTap(member, f.server.Clock.Now()).RequireStatus(http.StatusOK)
 	postClaim(member, f.mission, "2027-01-13").RequireStatus(http.StatusOK)
 	redeemGift(member, f.gift)
+	member.Post("/reports", apitest.JSON{"months": 6}).RequireStatus(http.StatusCreated)
 	return member
 }
 

@@ -24,7 +24,7 @@ func (r contractRoute) takesBearerToken() bool {
 }
 
 func listContractRoutes() []contractRoute {
-	fillParameters := strings.NewReplacer("{id}", "00000000-0000-4000-8000-000000000000", "{type}", "weight")
+	fillParameters := strings.NewReplacer("{id}", "00000000-0000-4000-8000-000000000000", "{type}", "weight", "{format}", "csv", "{token}", "unknown")
 	var routes []contractRoute
 	for path, pathItem := range api.GetContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {

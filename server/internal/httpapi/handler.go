@@ -8,9 +8,11 @@ import (
 	"jaeda/internal/audit"
 	"jaeda/internal/auth"
 	"jaeda/internal/config"
+	"jaeda/internal/export"
 	"jaeda/internal/measurement"
 	"jaeda/internal/mission"
 	"jaeda/internal/push"
+	"jaeda/internal/report"
 	"jaeda/internal/reward"
 	"jaeda/internal/score"
 	"jaeda/internal/secret"
@@ -30,6 +32,8 @@ type Handler struct {
 	Activity     *activity.Service
 	Missions     *mission.Service
 	Rewards      *reward.Service
+	Reports      *report.Service
+	Exports      *export.Service
 
 	Stations     *station.Service
 	Measurements *measurement.Service

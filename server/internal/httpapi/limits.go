@@ -24,6 +24,7 @@ const (
 // transferOperationIDs are the operations without a multipart body that get TRANSFER_TIMEOUT.
 var transferOperationIDs = map[string]bool{
 	"deleteCurrentUser":       true,
+	"downloadExport":          true,
 	"downloadMeasurementFile": true,
 }
 

@@ -34,6 +34,8 @@ type Session struct {
 	Items       []metric.Item
 	Advice      metric.Advice
 	Files       []File
+	// Body is what the bands of Items rest on.
+	Body metric.Body
 }
 
 // Service owns the transactions on measurement sessions.
@@ -68,7 +70,8 @@ type sessionRow struct {
 }
 
 func (r sessionRow) toSession(user account.User) Session {
-	items := metric.ClassifyValues(metric.Values(r.Values), buildBody(user, r.ReferenceHeightCm))
+	body := buildBody(user, r.ReferenceHeightCm)
+	items := metric.ClassifyValues(metric.Values(r.Values), body)
 	return Session{
 		ID:          r.ID,
 		Source:      r.Source,
@@ -78,6 +81,7 @@ func (r sessionRow) toSession(user account.User) Session {
 		Items:       items,
 		Advice:      metric.ComputeAdvice(items),
 		Files:       r.Files,
+		Body:        body,
 	}
 }
 
