@@ -53,7 +53,7 @@ function StreakCardContent({ streak, today }: StreakCardProps): ReactElement {
               {completed && <Icon icon={Check} size={16} color="onPrimary" strokeWidth={2.5} />}
             </View>
             <Text
-              variant={date === today ? 'label' : 'caption'}
+              variant="label"
               color={date === today ? 'primary' : 'muted'}
               maxFontSizeMultiplier={1.5}
             >
