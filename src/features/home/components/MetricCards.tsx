@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  value: { fontSize: 20, lineHeight: 26, letterSpacing: 0 },
+  value: { minHeight: 28, fontSize: 20, lineHeight: 26, letterSpacing: 0 },
   // The line height equals the value's, because Android applies a nested one to the whole line.
   unit: { fontSize: 14, lineHeight: 26 },
 });

@@ -71,7 +71,7 @@ export function CodeCard({ query, onExpire }: CodeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xl },
-  digits: { fontSize: 38, lineHeight: 46, letterSpacing: 2, fontVariant: ['tabular-nums'] },
+  digits: { fontSize: 36, lineHeight: 46, letterSpacing: 2, fontVariant: ['tabular-nums'] },
   skeleton: { alignItems: 'center', gap: spacing.md },
   qrSkeleton: { margin: spacing.xl },
 });
