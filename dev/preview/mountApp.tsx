@@ -4,6 +4,7 @@ import { i18n } from '../../src/i18n';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createStandIns } from '../standIns/createStandIns';
 import { APP_CREATED_EVENT } from './previewHandle';
+import { scaleText } from './scaleText';
 import './styles/app.css';
 
 const standIns = createStandIns({
@@ -19,7 +20,11 @@ window.jaeda = { standIns, navigationRef };
 window.parent.dispatchEvent(new CustomEvent(APP_CREATED_EVENT, { detail: window.jaeda }));
 
 const { documentElement } = document;
-documentElement.classList.toggle('system-bars', new URLSearchParams(location.search).has('bars'));
+const parameters = new URLSearchParams(location.search);
+documentElement.classList.toggle('system-bars', parameters.has('bars'));
+if (parameters.has('fontScale')) {
+  scaleText(Number(parameters.get('fontScale')));
+}
 i18n.on('languageChanged', language => {
   documentElement.lang = language;
 });

@@ -8,7 +8,6 @@ import { i18n, type Language } from '../../src/i18n';
 import type { en } from '../../src/i18n/en';
 import type { RootStackParamList, TabParamList } from '../../src/navigation/routes';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
-import { scaleText } from './scaleText';
 
 export interface AppOptions {
   language: Language;
@@ -56,11 +55,12 @@ export class AppDriver {
         await createSignedInEntries(account),
       );
     }
-    await page.goto(options.hasSystemBars ? '/?bars' : '/');
+    const parameters = new URLSearchParams({
+      ...(options.hasSystemBars && { bars: '' }),
+      ...(options.fontScale !== 1 && { fontScale: `${options.fontScale}` }),
+    });
+    await page.goto(`/?${parameters}`);
     await page.waitForFunction(() => window.jaeda?.navigationRef.isReady(), null, { polling: 50 });
-    if (options.fontScale !== 1) {
-      await page.evaluate(scaleText, options.fontScale);
-    }
   }
 
   async navigate<Name extends keyof RootStackParamList>(

@@ -9,8 +9,8 @@ type FormatCase = [english: string, korean: string, formatValue: (format: Format
 test.each<FormatCase>([
   ['7,240', '7,240', format => format.number(7240)],
   ['23.0', '23.0', format => format.number(23, 1)],
-  ['2,450 P', '2,450 P', format => format.points(2450)],
-  ['−1,500 P', '−1,500 P', format => format.signedPoints(-1500)],
+  ['2,450\u00a0P', '2,450\u00a0P', format => format.points(2450)],
+  ['−1,500\u00a0P', '−1,500\u00a0P', format => format.signedPoints(-1500)],
   ['15 Jun 1990', '1990년 6월 15일', format => format.date('1990-06-15')],
   ['Sun, 10 Jan', '1월 10일 (일)', format => format.weekdayDate('2027-01-10')],
   ['January 2027', '2027년 1월', format => format.monthYear('2027-01-10')],

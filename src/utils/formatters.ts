@@ -58,6 +58,9 @@ function toDate(input: DateInput): Date {
   return typeof input === 'string' ? parseISO(input) : input;
 }
 
+/** The space is non-breaking, so that the unit never wraps away from its number. */
+const POINTS_SUFFIX = '\u00a0P';
+
 export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language, 'common');
   const patterns = DATE_PATTERNS[language];
@@ -122,8 +125,9 @@ export function createFormatters(language: Language): Formatters {
   return {
     language,
     number: formatNumber,
-    points: value => `${formatNumber(value)} P`,
-    signedPoints: value => `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))} P`,
+    points: value => `${formatNumber(value)}${POINTS_SUFFIX}`,
+    signedPoints: value =>
+      `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}${POINTS_SUFFIX}`,
     date: input => formatDate(input, patterns.date),
     monthDay: input => formatDate(input, patterns.monthDay),
     weekdayDate: input => formatDate(input, patterns.weekdayDate),

@@ -5,12 +5,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, IconTile, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { useLiveHeartRate } from '../../devices';
 import type { HomeSummary } from '../utils/homeSummary';
 
@@ -26,8 +27,7 @@ const MIN_THREE_COLUMN_WIDTH = 350;
 const NO_VALUE = '–';
 
 function useIsStacked(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(fontScale, 1) < MIN_THREE_COLUMN_WIDTH;
+  return useScaledWidth() < MIN_THREE_COLUMN_WIDTH;
 }
 
 interface MetricCardProps {

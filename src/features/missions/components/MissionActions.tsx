@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Pill, showToast, type ButtonProps } from '../../../components';
+import { Button, Pill, Row, showToast, type ButtonProps } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useClaimMission } from '../hooks/useClaimMission';
@@ -60,7 +60,11 @@ export function ClaimButton({ mission }: ActionProps): ReactElement {
 
 export function ClaimedPill(): ReactElement {
   const { t } = useTranslation('missions');
-  return <Pill tone="success" icon={Check} label={t('claimed')} />;
+  return (
+    <Row>
+      <Pill tone="success" icon={Check} label={t('claimed')} />
+    </Row>
+  );
 }
 
 /** The next thing to do for a mission, or its status when there is nothing to do. */
@@ -80,7 +84,11 @@ export function MissionAction({
     return <ClaimedPill />;
   }
   if (progress >= mission.target) {
-    return <Pill icon={Clock} label={t('syncing')} />;
+    return (
+      <Row>
+        <Pill icon={Clock} label={t('syncing')} />
+      </Row>
+    );
   }
   return mission.kind === 'custom' ? <CheckInButton mission={mission} /> : null;
 }

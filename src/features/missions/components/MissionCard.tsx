@@ -1,15 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, ProgressBar, Row, Text } from '../../../components';
+import { Card, ProgressBar, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
-import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMissionProgress } from '../hooks/useMissionTaps';
 import type { Mission } from '../utils/periods';
 import { ClaimButton, ClaimedPill, MissionAction } from './MissionActions';
 import { MissionIcon } from './MissionIcon';
+import { MissionLayout } from './MissionLayout';
 
 function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
   const { t } = useTranslation('missions');
@@ -24,20 +23,19 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
 
   return (
     <Card testID={`mission-${kind}`}>
-      <Row gap={spacing.md} justify="flex-end" wrap>
-        <MissionIcon mission={mission} progress={progress} />
-        <View style={styles.texts}>
-          <Text variant="headline">{title}</Text>
-          <Text variant="caption" color="muted">
-            {isCurrent ? t('progress', { progress, target }) : periodText}
-            {' · '}
-            <Text variant="label" color="points">
-              {format.points(mission.points)}
-            </Text>
+      <MissionLayout
+        icon={<MissionIcon mission={mission} progress={progress} />}
+        action={<MissionAction mission={mission} progress={progress} />}
+      >
+        <Text variant="headline">{title}</Text>
+        <Text variant="caption" color="muted">
+          {isCurrent ? t('progress', { progress, target }) : periodText}
+          {' · '}
+          <Text variant="label" color="points">
+            {format.points(mission.points)}
           </Text>
-        </View>
-        <MissionAction mission={mission} progress={progress} />
-      </Row>
+        </Text>
+      </MissionLayout>
       {isCurrent && (
         <ProgressBar
           value={progress}
@@ -47,15 +45,9 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
         />
       )}
       {hasGlassButton && status === 'completed' && <ClaimButton mission={mission} />}
-      {hasGlassButton && status === 'claimed' && (
-        <Row>
-          <ClaimedPill />
-        </Row>
-      )}
+      {hasGlassButton && status === 'claimed' && <ClaimedPill />}
     </Card>
   );
 }
 
 export const MissionCard = memo(MissionCardContent);
-
-const styles = StyleSheet.create({ texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 } });

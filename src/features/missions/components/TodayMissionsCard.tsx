@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, ProgressBar, Row, SectionHeader, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
@@ -12,6 +12,7 @@ import { useMissionProgress } from '../hooks/useMissionTaps';
 import type { Mission } from '../utils/periods';
 import { ClaimButton, MissionAction } from './MissionActions';
 import { MissionIcon } from './MissionIcon';
+import { MissionLayout } from './MissionLayout';
 
 const MAX_ROW_COUNT = 4;
 
@@ -20,34 +21,36 @@ function MissionRowContent({ mission }: { mission: Mission }): ReactElement {
   const title = useFormatters().localized(mission.title);
   const progress = useMissionProgress(mission);
   const { kind, target } = mission;
+  const action =
+    mission.status === 'completed' ? (
+      <ClaimButton mission={mission} />
+    ) : (
+      <MissionAction mission={mission} progress={progress} />
+    );
 
   return (
-    <Row gap={spacing.md} justify="flex-end" wrap testID={`today-mission-${kind}`}>
-      <MissionIcon mission={mission} progress={progress} />
-      <View style={styles.texts}>
-        <Row justify="space-between" align="baseline" gap={0} wrap>
-          <Text variant="label" style={styles.title}>
-            {title}
+    <MissionLayout
+      testID={`today-mission-${kind}`}
+      icon={<MissionIcon mission={mission} progress={progress} />}
+      action={action}
+    >
+      <Row justify="space-between" align="baseline" gap={0} wrap style={styles.heading}>
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
+        {mission.status === 'open' && (
+          <Text variant="caption" color="muted">
+            {t('progress', { progress, target })}
           </Text>
-          {mission.status === 'open' && (
-            <Text variant="caption" color="muted">
-              {t('progress', { progress, target })}
-            </Text>
-          )}
-        </Row>
-        <ProgressBar
-          value={progress}
-          max={target}
-          tone={MISSION_KIND_STYLES[kind].tone}
-          accessibilityLabel={title}
-        />
-      </View>
-      {mission.status === 'completed' ? (
-        <ClaimButton mission={mission} />
-      ) : (
-        <MissionAction mission={mission} progress={progress} />
-      )}
-    </Row>
+        )}
+      </Row>
+      <ProgressBar
+        value={progress}
+        max={target}
+        tone={MISSION_KIND_STYLES[kind].tone}
+        accessibilityLabel={title}
+      />
+    </MissionLayout>
   );
 }
 
@@ -80,6 +83,6 @@ export function TodayMissionsCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 6 },
+  heading: { marginBottom: 6 },
   title: { flexShrink: 1, marginRight: spacing.xs },
 });

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Target from 'lucide-react-native/icons/target';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, Text } from '../../../components';
+import { Card, ListRow, Row, Text } from '../../../components';
 import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useScaledWidth';
 import type { Schemas } from '../../../services/api/types';
 import { RedemptionStatusPill } from './RedemptionStatusPill';
 
@@ -18,6 +19,21 @@ const REASON_STYLES = {
   redemption: { icon: Gift, tone: 'points' },
   refund: { icon: Undo2, tone: 'primary' },
 } as const;
+
+/** Moves `trailing` below the text when the text is large. */
+function RewardRow({ trailing, ...props }: ComponentProps<typeof ListRow>): ReactElement {
+  if (!useIsLargeText()) {
+    return <ListRow {...props} trailing={trailing} />;
+  }
+  return (
+    <View>
+      <ListRow {...props} />
+      <Row justify="flex-end" style={styles.trailing}>
+        {trailing}
+      </Row>
+    </View>
+  );
+}
 
 export function RedemptionRow({ redemption }: { redemption: Schemas['Redemption'] }): ReactElement {
   const format = useFormatters();
@@ -28,7 +44,7 @@ export function RedemptionRow({ redemption }: { redemption: Schemas['Redemption'
       style={styles.card}
       testID="redemption-row"
     >
-      <ListRow
+      <RewardRow
         {...GIFT_CATEGORY_STYLES[redemption.giftCategory]}
         title={format.localized(redemption.giftName)}
         subtitle={`${format.monthDay(redemption.createdAt)} · ${format.points(redemption.cost)}`}
@@ -43,16 +59,12 @@ export function PointEntryRow({ entry }: { entry: Schemas['PointEntry'] }): Reac
   const format = useFormatters();
   return (
     <Card style={styles.card} testID="point-entry-row">
-      <ListRow
+      <RewardRow
         {...REASON_STYLES[entry.reason]}
         title={format.localized(entry.title)}
         subtitle={`${t(`reasons.${entry.reason}`)} · ${format.dateTime(entry.createdAt)}`}
         trailing={
-          <Text
-            variant="bodyStrong"
-            color={entry.delta > 0 ? 'success' : 'text'}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text variant="bodyStrong" color={entry.delta > 0 ? 'success' : 'text'}>
             {format.signedPoints(entry.delta)}
           </Text>
         }
@@ -61,4 +73,7 @@ export function PointEntryRow({ entry }: { entry: Schemas['PointEntry'] }): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xxs } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xxs },
+  trailing: { paddingBottom: spacing.md },
+});

@@ -13,6 +13,7 @@ import {
   StackHeader,
 } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useScaledWidth';
 import type { RewardsTab, RootScreenProps } from '../../../navigation/routes';
 import { useCurrentUserSelector } from '../../../services/account/useCurrentUser';
 import type { Schemas } from '../../../services/api/types';
@@ -43,6 +44,7 @@ export function RewardsScreen(): ReactElement {
   const { t } = useTranslation('rewards');
   const { params } = useRoute<RootScreenProps<'Rewards'>['route']>();
   const queryClient = useQueryClient();
+  const isLargeText = useIsLargeText();
   const [tab, setTab] = useState(params?.tab ?? 'gifts');
   const [selection, setSelection] = useState<{ gift: Gift; isOpen: boolean }>();
   const balance = useCurrentUserSelector(user => user.pointsBalance);
@@ -75,7 +77,7 @@ export function RewardsScreen(): ReactElement {
         renderItem={renderItem}
         keyExtractor={item => item.id}
         getItemType={() => tab}
-        numColumns={tab === 'gifts' ? 2 : 1}
+        numColumns={tab === 'gifts' && !isLargeText ? 2 : 1}
         gap={tab === 'gifts' ? spacing.md : spacing.sm}
         skeleton={tab === 'gifts' ? <GiftSkeleton /> : undefined}
         empty={<RewardsEmptyState tab={tab} onBrowseGifts={() => setTab('gifts')} />}

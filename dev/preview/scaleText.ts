@@ -1,5 +1,7 @@
+import { Dimensions } from 'react-native';
+
 /**
- * Runs in the page. Scales text as a phone's text size setting does, up to each element's
+ * Scales text as a phone's text size setting does, up to each element's
  * `maxFontSizeMultiplier`; react-native-web has no such setting.
  */
 export function scaleText(fontScale: number): void {
@@ -22,7 +24,7 @@ export function scaleText(fontScale: number): void {
   }
 
   function scaleNewElements() {
-    const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
+    const selector = ':is([dir="auto"], [dir="auto"] > span, input, textarea):not([data-scaled])';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
       const scale = Math.min(fontScale, getScaleLimit(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -34,6 +36,11 @@ export function scaleText(fontScale: number): void {
     }
   }
 
-  scaleNewElements();
+  function reportFontScale() {
+    Dimensions.get('window').fontScale = fontScale;
+  }
+
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
   new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
 }

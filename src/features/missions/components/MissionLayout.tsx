@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useScaledWidth';
+
+interface MissionLayoutProps {
+  icon: ReactNode;
+  action: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Puts the action beside the text, or below it when the text is large. */
+export function MissionLayout({
+  icon,
+  action,
+  children,
+  testID,
+}: MissionLayoutProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.stack} testID={testID}>
+      <Row gap={spacing.md}>
+        {icon}
+        <View style={styles.texts}>{children}</View>
+        {!isLargeText && action}
+      </Row>
+      {isLargeText && action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: spacing.md }, texts: { flex: 1 } });

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Below this scaled width, a title and a control no longer fit side by side. */
+const MIN_SIDE_BY_SIDE_WIDTH = 280;
+
+/** Returns the screen's width in units of the text size: 390 at 200 % text is 195. */
+export function useScaledWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1);
+}
+
+export function useIsLargeText(): boolean {
+  return useScaledWidth() < MIN_SIDE_BY_SIDE_WIDTH;
+}
