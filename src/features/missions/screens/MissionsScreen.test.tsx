@@ -6,7 +6,8 @@ import { buildMission, buildMissionBoard } from '../../../../dev/testing/mission
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 import { MissionIcon } from '../components/MissionIcon';
-import { missionTapKind } from '../service/missionTapKind';
+import { missionTapKind, type MissionTap } from '../service/missionTapKind';
+import type { Mission } from '../utils/periods';
 import { MissionsScreen } from './MissionsScreen';
 
 // Each mission card renders one MissionIcon, so its calls count the renders of the cards.
@@ -14,7 +15,7 @@ jest.mock('../components/MissionIcon', () => ({ MissionIcon: jest.fn(() => null)
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-async function renderMissions(...items) {
+async function renderMissions(...items: Mission[]) {
   const standIns = createStandIns();
   standIns.api.on('GET /missions', () => buildMissionBoard({ items }));
   const context = await renderWithProviders(<MissionsScreen />, {
@@ -57,7 +58,9 @@ test('a queued glass that the server has already counted is not added again', as
   const { standIns, queryClient } = await renderMissions(buildMission({ progress: 5 }));
   standIns.api.on('POST /water-taps', ({ body }) => {
     const items = [buildMission({ progress: 6, points: 60 })];
-    standIns.api.on('GET /missions', () => buildMissionBoard({ items, countedTapIds: [body.id] }));
+    standIns.api.on('GET /missions', () =>
+      buildMissionBoard({ items, countedTapIds: [(body as MissionTap).id] }),
+    );
     throw StubError.timeout();
   });
   await addGlass();

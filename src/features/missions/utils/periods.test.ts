@@ -1,11 +1,11 @@
 import { buildMission, buildMissionBoard } from '../../../../dev/testing/missions';
-import { isInPeriod, rollOverBoard } from './periods';
+import { isInPeriod, rollOverBoard, type Mission } from './periods';
 
 // Wednesday 13 January 2027 ends at 15:00 UTC in Seoul, and its week on the 17th.
 const DAY_END = '2027-01-13T15:00:00.000Z';
 const WEEK_END = '2027-01-17T15:00:00.000Z';
 
-function buildBoard(...items) {
+function buildBoard(...items: Mission[]) {
   return buildMissionBoard({ date: '2027-01-13', dayEndsAt: DAY_END, waterTapCount: 5, items });
 }
 
@@ -32,7 +32,7 @@ test('a board cached three days ago moves to today', () => {
 });
 
 test('a weekly mission keeps its progress within the week', () => {
-  const weekly = { ...daily, period: 'weekly', periodEndsAt: WEEK_END };
+  const weekly: Mission = { ...daily, period: 'weekly', periodEndsAt: WEEK_END };
 
   expect(rollOverBoard(buildBoard(weekly), new Date(DAY_END)).items).toEqual([weekly]);
 });

@@ -6,7 +6,7 @@ import { RewardsScreen } from './RewardsScreen';
 
 const NAME = { ko: '아메리카노', en: 'Americano' };
 
-function renderRewards({ gifts = [], entries = [], tab = 'gifts' }) {
+function renderRewards({ gifts = [] as object[], entries = [] as object[], tab = 'gifts' }) {
   const standIns = createStandIns();
   standIns.api.on('GET /gifts', () => ({ items: gifts, nextCursor: null }));
   standIns.api.on('GET /redemptions', () => ({ items: [], nextCursor: null }));
