@@ -7,6 +7,8 @@ import type { Member, State } from './state';
 
 export interface Context {
   state: State;
+  /** The scheme, host and port at which the server was reached. */
+  origin: string;
   token: string;
   stationKey: string;
   /** The owner of `token`. Reading it throws `token_invalid` when there is none. */

@@ -224,6 +224,23 @@ test('an operator’s edits are listed and audited', async () => {
   expect((await api.get('/operator/audit-log')).items).toHaveLength(6);
 });
 
+test('a report is listed until it is revoked', async () => {
+  const report = await member.api.post('/reports', { body: { months: 6 } });
+  expect((await member.api.get('/reports')).items).toEqual([report]);
+
+  await member.api.delete('/reports/{id}', { path: { id: report.id } });
+
+  expect((await member.api.get('/reports')).items).toEqual([]);
+});
+
+test('the URL of an export answers that it needs the real server', async () => {
+  const { url } = await member.api.post('/exports', { body: { format: 'csv' } });
+
+  expect(await (await fetch(url)).json()).toMatchObject({
+    message: 'operation downloadExport needs the real server',
+  });
+});
+
 test('a member cannot call an operator route', async () => {
   await expect(member.api.get('/operator/gifts')).rejects.toMatchObject({
     code: 'operator_required',

@@ -21,6 +21,7 @@ function createContext(state: State, request: Request): Context {
   const token = request.get('Authorization')?.replace('Bearer ', '') ?? '';
   return {
     state,
+    origin: `http://${LOOPBACK_ADDRESS}:${request.socket.localPort}`,
     token,
     stationKey: request.get('X-Station-Key') ?? '',
     get member() {

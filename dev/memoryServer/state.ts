@@ -16,6 +16,7 @@ export interface Member {
   claims: Set<string>;
   pointEntries: Schemas['PointEntry'][];
   redemptions: Schemas['Redemption'][];
+  reports: Schemas['Report'][];
 }
 
 export class State {

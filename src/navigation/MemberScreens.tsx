@@ -4,6 +4,7 @@ import { PasskeysScreen } from '../features/auth';
 import { ScoreBreakdownScreen } from '../features/home';
 import { MemberCodeScreen } from '../features/memberCode';
 import { EditProfileScreen } from '../features/profile';
+import { ReportLinkScreen, ReportScreen } from '../features/reports';
 import { ManualEntryScreen, SessionDetailScreen } from '../features/results';
 import { RedemptionDetailScreen, RewardsScreen } from '../features/rewards';
 import {
@@ -23,6 +24,8 @@ export const memberScreens = (
     <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
     <RootStack.Screen name="ManualEntry" component={ManualEntryScreen} />
     <RootStack.Screen name="ScoreBreakdown" component={ScoreBreakdownScreen} />
+    <RootStack.Screen name="Report" component={ReportScreen} />
+    <RootStack.Screen name="ReportLink" component={ReportLinkScreen} />
 
     <RootStack.Screen name="Rewards" component={RewardsScreen} />
     <RootStack.Screen name="RedemptionDetail" component={RedemptionDetailScreen} />

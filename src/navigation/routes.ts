@@ -25,6 +25,7 @@ export type RootStackParamList = {
   ManualEntry: undefined;
   ScoreBreakdown: undefined;
   Report: undefined;
+  ReportLink: { report: Schemas['Report'] };
 
   Activity: { metric?: 'steps' | 'heartRate' | 'sleep' } | undefined;
   Devices: undefined;

@@ -27,6 +27,7 @@ function createMember(state: State, email: string): Member {
     claims: new Set(),
     pointEntries: [],
     redemptions: [],
+    reports: [],
   };
   state.membersByEmail.set(email, member);
   return member;

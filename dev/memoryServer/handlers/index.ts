@@ -5,6 +5,7 @@ import { homeHandlers } from './home';
 import { measurementHandlers } from './measurements';
 import { missionHandlers } from './missions';
 import { operatorHandlers } from './operator';
+import { reportHandlers } from './reports';
 import { rewardHandlers } from './rewards';
 
 export const handlers: Handlers = {
@@ -14,5 +15,6 @@ export const handlers: Handlers = {
   ...measurementHandlers,
   ...missionHandlers,
   ...operatorHandlers,
+  ...reportHandlers,
   ...rewardHandlers,
 };

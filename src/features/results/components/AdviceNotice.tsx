@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -11,7 +13,8 @@ import type { Schemas } from '../../../services/api/types';
 const EMERGENCY_URL = 'tel:119';
 
 export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactElement | null {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'reports']);
+  const navigation = useNavigation();
   const { links } = useDependencies();
 
   if (advice === 'none') {
@@ -38,6 +41,13 @@ export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactEl
           />
         </>
       )}
+      <Button
+        label={t('reports:title')}
+        icon={FileText}
+        variant="neutral"
+        size="small"
+        onPress={() => navigation.navigate('Report')}
+      />
     </Notice>
   );
 }

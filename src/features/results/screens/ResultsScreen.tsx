@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,7 +39,7 @@ function renderRow({ item: { type, session } }: { item: SessionRow }): ReactElem
 }
 
 export function ResultsScreen(): ReactElement {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'reports']);
   const navigation = useNavigation();
   const query = useSessionList();
   const rows = useMemo(() => buildSessionRows(query.data ?? []), [query.data]);
@@ -51,11 +52,18 @@ export function ResultsScreen(): ReactElement {
         <TabHeader
           title={t('title')}
           actions={
-            <IconButton
-              icon={Plus}
-              accessibilityLabel={t('add')}
-              onPress={() => navigation.navigate('ManualEntry')}
-            />
+            <>
+              <IconButton
+                icon={Stethoscope}
+                accessibilityLabel={t('reports:title')}
+                onPress={() => navigation.navigate('Report')}
+              />
+              <IconButton
+                icon={Plus}
+                accessibilityLabel={t('add')}
+                onPress={() => navigation.navigate('ManualEntry')}
+              />
+            </>
           }
         />
       }

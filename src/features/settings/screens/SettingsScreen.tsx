@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import Info from 'lucide-react-native/icons/info';
@@ -13,18 +14,21 @@ import { ListGroup, ListRow, Screen, StackHeader } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useDependencies } from '../../../platform/dependencies';
 import { useCurrentUserSelector } from '../../../services/account/useCurrentUser';
+import { ExportSheet } from '../../reports';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { LanguageSheet } from '../components/LanguageSheet';
 import { ProfileCard } from '../components/ProfileCard';
 import { SignOutSheet } from '../components/SignOutSheet';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { t } = useTranslation(['settings', 'auth', 'reports', 'common']);
   const navigation = useNavigation();
   const { language } = useFormatters();
   const { config } = useDependencies();
   const isOperator = useCurrentUserSelector(user => user.role === 'operator');
-  const [openSheet, setOpenSheet] = useState<'language' | 'signOut' | 'deletion' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'language' | 'export' | 'signOut' | 'deletion' | null>(
+    null,
+  );
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -76,6 +80,11 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Passkeys')}
         />
         <ListRow
+          icon={Download}
+          title={t('reports:export.title')}
+          onPress={() => setOpenSheet('export')}
+        />
+        <ListRow
           icon={LogOut}
           tone="neutral"
           title={t('signOut.confirm')}
@@ -91,6 +100,7 @@ export function SettingsScreen(): ReactElement {
       </ListGroup>
 
       <LanguageSheet visible={openSheet === 'language'} onClose={closeSheet} />
+      <ExportSheet visible={openSheet === 'export'} onClose={closeSheet} />
       <SignOutSheet visible={openSheet === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet visible={openSheet === 'deletion'} onClose={closeSheet} />
     </Screen>

@@ -1,0 +1,37 @@
+import { hasErrorCode } from '../../../services/api/ApiError';
+import type { ApiClient } from '../../../services/api/client';
+import type { Schemas } from '../../../services/api/types';
+
+export type Report = Schemas['Report'];
+
+export const EXPIRY_CHECK_INTERVAL_MS = 60_000;
+
+export async function fetchReports(api: ApiClient, signal: AbortSignal): Promise<Report[]> {
+  return (await api.get('/reports', { signal })).items;
+}
+
+export function createReport(api: ApiClient, months: Schemas['MonthCount']): Promise<Report> {
+  return api.post('/reports', { body: { months } });
+}
+
+/** Resolves for a report that is already gone, as it is on a retry after a lost response. */
+export async function revokeReport(api: ApiClient, id: string): Promise<void> {
+  try {
+    await api.delete('/reports/{id}', { path: { id } });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
+}
+
+export function hasExpired(report: Report, now: Date): boolean {
+  return new Date(report.expiresAt) <= now;
+}
+
+export async function createExportUrl(
+  api: ApiClient,
+  format: Schemas['ExportFormat'],
+): Promise<string> {
+  return (await api.post('/exports', { body: { format } })).url;
+}
