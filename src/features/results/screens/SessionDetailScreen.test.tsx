@@ -35,7 +35,8 @@ async function renderDetail(
     standIns,
     routeParams: { sessionId: 'session-1' },
   });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  // The chart's legend, or the message that replaces it.
+  await screen.findByText(/Normal limit|No results in this period/);
   return result;
 }
 
