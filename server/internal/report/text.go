@@ -20,7 +20,7 @@ type pageText struct {
 
 	HistoryTitle, HistoryLimitFormat string
 
-	DisclaimerTitle, Disclaimer, RangeNote, FooterFormat string
+	DisclaimerTitle, Disclaimer, RangeNote, ValidityFormat string
 }
 
 var pageTextByLanguage = map[account.Language]pageText{
@@ -76,7 +76,7 @@ var pageTextByLanguage = map[account.Language]pageText{
 		DisclaimerTitle: "이 리포트는 진단이 아니에요",
 		Disclaimer:      "재다는 질병을 진단하거나 치료하지 않아요. 운동과 식습관 같은 생활 습관을 개선하도록 도와요. 운동을 시작하기 전에 꼭 의사나 전문가와 상담해 주세요.",
 		RangeNote:       "정상 범위는 성인을 위한 참고용이에요. 직접 입력한 값과 공복 여부는 확인되지 않았어요. 기기가 BMI를 보내지 않으면 체중과 키로 계산해요.",
-		FooterFormat:    "시각은 %s 기준이에요. 이 링크는 %s까지 열 수 있어요.",
+		ValidityFormat:  "시각은 %s 기준이에요. 이 링크는 %s까지 열 수 있어요.",
 	},
 	account.LanguageEnglish: {
 		DateLayout:    "2 Jan 2006",
@@ -130,6 +130,6 @@ var pageTextByLanguage = map[account.Language]pageText{
 		DisclaimerTitle: "This report is not a diagnosis",
 		Disclaimer:      "Jaeda doesn’t diagnose or treat disease. It supports better habits, such as exercise and diet. Consult a doctor or an expert before you start exercising.",
 		RangeNote:       "Ranges are a general guide for adults. Self-reported values and fasting are not verified. BMI is calculated from weight and height unless a device reports it.",
-		FooterFormat:    "Times are in %s. This link works until %s.",
+		ValidityFormat:  "Times are in %s. This link works until %s.",
 	},
 }

@@ -128,6 +128,10 @@ dt,
   white-space: nowrap;
 }
 dd {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 0.5rem;
   font-weight: 600;
 }
 .dates {
@@ -329,24 +333,34 @@ figcaption small {
   font-size: 0.75rem;
 }
 
-footer {
-  margin-top: 1.5rem;
+/* Last on a screen; on paper it follows the tables, so that the first sheet carries it. */
+@media screen {
+  main {
+    display: flex;
+    flex-direction: column;
+  }
+  #disclaimer {
+    order: 1;
+  }
+}
+#disclaimer {
   padding: 1rem;
   border-radius: 1.25rem;
   background: var(--fill);
   break-inside: avoid;
 }
-footer h2 {
+#disclaimer h2 {
   margin: 0;
   font-size: 1rem;
 }
-footer p {
+#disclaimer p {
   margin-top: 0.375rem;
   color: var(--muted);
   font-size: 0.875rem;
 }
 
 .unavailable {
+  display: block;
   max-width: 24rem;
   margin: 18vh auto 0;
   text-align: center;
@@ -477,13 +491,21 @@ footer p {
     display: none;
   }
   .card,
-  footer {
+  #disclaimer {
     border-radius: 0.5rem;
   }
   .history {
     box-decoration-break: clone;
   }
   figure {
-    padding: 0.625rem 1rem;
+    padding: 0.5rem 1rem;
+  }
+  /* Five rows of charts fit on one sheet. */
+  .chart {
+    height: 32mm;
+    margin-top: 0.25rem;
+  }
+  .trends {
+    gap: 0.5rem;
   }
 }

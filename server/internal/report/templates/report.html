@@ -75,6 +75,13 @@
   </section>
   {{end}}
 
+  <section id="disclaimer">
+    <h2>{{$text.DisclaimerTitle}}</h2>
+    <p>{{$text.Disclaimer}}</p>
+    <p>{{$text.RangeNote}}</p>
+    <p>{{printf $text.ValidityFormat .TimeZone .ExpiresAt}}</p>
+  </section>
+
   {{if .History}}
   <section id="trends">
     <h2>{{$text.TrendsTitle}}</h2>
@@ -122,12 +129,5 @@
   </section>
   {{end}}
 </main>
-
-<footer>
-  <h2>{{$text.DisclaimerTitle}}</h2>
-  <p>{{$text.Disclaimer}}</p>
-  <p>{{$text.RangeNote}}</p>
-  <p>{{printf $text.FooterFormat .TimeZone .ExpiresAt}}</p>
-</footer>
 </body>
 </html>
