@@ -36,6 +36,7 @@ const (
 	GiftOutOfStock             Code = "gift_out_of_stock"
 	GiftCostChanged            Code = "gift_cost_changed"
 	RedemptionNotPending       Code = "redemption_not_pending"
+	IdempotencyKeyReused       Code = "idempotency_key_reused"
 
 	RequestTooLarge     Code = "request_too_large"
 	FileTypeUnsupported Code = "file_type_unsupported"

@@ -19,7 +19,7 @@ import (
 // sharedTableNames are the tables that hold no member's rows. Every other table
 // must be filled by fillMemberTables, so a new table fails the test until it is.
 var sharedTableNames = []string{
-	"audit_entries", "file_deletions", "gifts", "goose_db_version", "job_runs",
+	"audit_entries", "file_deletions", "gifts", "goose_db_version", "idempotency_keys", "job_runs",
 	"missions", "rate_limit_counters", "station_catalog", "stations",
 }
 

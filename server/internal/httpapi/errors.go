@@ -43,6 +43,7 @@ var statusByCode = map[apperror.Code]int{
 	apperror.GiftOutOfStock:             http.StatusConflict,
 	apperror.GiftCostChanged:            http.StatusConflict,
 	apperror.RedemptionNotPending:       http.StatusConflict,
+	apperror.IdempotencyKeyReused:       http.StatusConflict,
 
 	apperror.RequestTooLarge:     http.StatusRequestEntityTooLarge,
 	apperror.FileTypeUnsupported: http.StatusUnsupportedMediaType,

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"jaeda/internal/idempotency"
 	"jaeda/internal/pagination"
 	"jaeda/internal/reward"
 )
@@ -36,7 +37,8 @@ func (h *Handler) ListOperatorGifts(ctx context.Context, request ListOperatorGif
 // CreateGift implements POST /operator/gifts.
 func (h *Handler) CreateGift(ctx context.Context, request CreateGiftRequestObject) (CreateGiftResponseObject, error) {
 	body := request.Body
-	gift, err := h.Rewards.CreateGift(ctx, getUser(ctx).ID, reward.Gift{
+	idempotentRequest := idempotency.Request{Key: body.IdempotencyKey, Content: request}
+	gift, err := h.Rewards.CreateGift(ctx, getUser(ctx).ID, idempotentRequest, reward.Gift{
 		Name:     fromLocalizedText(body.Name),
 		Category: reward.Category(body.Category),
 		Cost:     body.Cost,
@@ -52,7 +54,8 @@ func (h *Handler) CreateGift(ctx context.Context, request CreateGiftRequestObjec
 // UpdateGift implements PATCH /operator/gifts/{id}.
 func (h *Handler) UpdateGift(ctx context.Context, request UpdateGiftRequestObject) (UpdateGiftResponseObject, error) {
 	body := request.Body
-	gift, err := h.Rewards.UpdateGift(ctx, getUser(ctx).ID, request.ID, reward.GiftPatch{
+	idempotentRequest := idempotency.Request{Key: body.IdempotencyKey, Content: request}
+	gift, err := h.Rewards.UpdateGift(ctx, getUser(ctx).ID, request.ID, idempotentRequest, reward.GiftPatch{
 		Name:       mapOptional(body.Name, fromLocalizedText),
 		Category:   (*reward.Category)(body.Category),
 		Cost:       body.Cost,

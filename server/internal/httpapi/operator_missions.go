@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"jaeda/internal/idempotency"
 	"jaeda/internal/mission"
 	"jaeda/internal/pagination"
 )
@@ -23,7 +24,8 @@ func (h *Handler) ListOperatorMissions(ctx context.Context, request ListOperator
 // CreateMission implements POST /operator/missions.
 func (h *Handler) CreateMission(ctx context.Context, request CreateMissionRequestObject) (CreateMissionResponseObject, error) {
 	body := request.Body
-	created, err := h.Missions.CreateMission(ctx, getUser(ctx).ID, mission.Mission{
+	idempotentRequest := idempotency.Request{Key: body.IdempotencyKey, Content: request}
+	created, err := h.Missions.CreateMission(ctx, getUser(ctx).ID, idempotentRequest, mission.Mission{
 		Title:  fromLocalizedText(body.Title),
 		Kind:   mission.Kind(body.Kind),
 		Period: mission.Period(body.Period),

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"jaeda/internal/idempotency"
 	"jaeda/internal/metric"
 	"jaeda/internal/pagination"
 	"jaeda/internal/station"
@@ -24,7 +25,8 @@ func (h *Handler) ListOperatorStations(ctx context.Context, request ListOperator
 // CreateStation implements POST /operator/stations.
 func (h *Handler) CreateStation(ctx context.Context, request CreateStationRequestObject) (CreateStationResponseObject, error) {
 	body := request.Body
-	created, key, err := h.Stations.CreateStation(ctx, getUser(ctx).ID, station.Station{
+	idempotentRequest := idempotency.Request{Key: body.IdempotencyKey, Content: request}
+	created, key, err := h.Stations.CreateStation(ctx, getUser(ctx).ID, idempotentRequest, station.Station{
 		Name: body.Name, Address: body.Address, Lat: body.Lat, Lng: body.Lng,
 		Hours: body.Hours, Metrics: toMetricTypes(body.Metrics), Active: body.Active,
 	})

@@ -13,6 +13,7 @@ import (
 	"jaeda/internal/apperror"
 	"jaeda/internal/audit"
 	"jaeda/internal/database"
+	"jaeda/internal/idempotency"
 	"jaeda/internal/localized"
 	"jaeda/internal/pagination"
 )
@@ -42,13 +43,22 @@ func (s *Service) SearchMissions(ctx context.Context, query string, request pagi
 }
 
 // CreateMission adds mission to the catalog, and assigns its id, timestamps and revision.
-func (s *Service) CreateMission(ctx context.Context, operatorID uuid.UUID, mission Mission) (Mission, error) {
+// A repeat returns the stored mission.
+func (s *Service) CreateMission(ctx context.Context, operatorID uuid.UUID, request idempotency.Request, mission Mission) (Mission, error) {
 	now := s.clock.Now()
 	mission.ID, mission.CreatedAt, mission.EffectiveAt, mission.Revision = database.NewID(), now, now, 1
 	if err := mission.normalize(); err != nil {
 		return Mission{}, err
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		missionID, isRepeat, err := request.ClaimKey(tx, mission.ID)
+		if err != nil {
+			return err
+		}
+		if isRepeat {
+			mission, err = findMission(tx, missionID)
+			return err
+		}
 		if err := tx.Create(&mission).Error; err != nil {
 			return fmt.Errorf("create mission: %w", err)
 		}

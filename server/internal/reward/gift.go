@@ -14,6 +14,7 @@ import (
 	"jaeda/internal/apperror"
 	"jaeda/internal/audit"
 	"jaeda/internal/database"
+	"jaeda/internal/idempotency"
 	"jaeda/internal/localized"
 	"jaeda/internal/pagination"
 )
@@ -62,14 +63,22 @@ func (s *Service) SearchGifts(ctx context.Context, query string, request paginat
 	return findGiftPage(db, request)
 }
 
-// CreateGift adds gift to the catalog, and assigns its id and creation time.
-func (s *Service) CreateGift(ctx context.Context, operatorID uuid.UUID, gift Gift) (Gift, error) {
+// CreateGift adds gift to the catalog, and assigns its id and creation time. A repeat returns the stored gift.
+func (s *Service) CreateGift(ctx context.Context, operatorID uuid.UUID, request idempotency.Request, gift Gift) (Gift, error) {
 	name, err := gift.Name.Normalize("name")
 	if err != nil {
 		return Gift{}, err
 	}
 	gift.ID, gift.Name, gift.CreatedAt = database.NewID(), name, s.clock.Now()
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		giftID, isRepeat, err := request.ClaimKey(tx, gift.ID)
+		if err != nil {
+			return err
+		}
+		if isRepeat {
+			gift, err = lockGift(tx, giftID)
+			return err
+		}
 		if err := tx.Create(&gift).Error; err != nil {
 			return fmt.Errorf("create gift: %w", err)
 		}
@@ -78,11 +87,15 @@ func (s *Service) CreateGift(ctx context.Context, operatorID uuid.UUID, gift Gif
 	return gift, err
 }
 
-// UpdateGift applies patch. Existing redemptions keep the cost that was paid.
-func (s *Service) UpdateGift(ctx context.Context, operatorID, giftID uuid.UUID, patch GiftPatch) (Gift, error) {
+// UpdateGift applies patch, unless request is a repeat. Existing redemptions keep the cost that was paid.
+func (s *Service) UpdateGift(ctx context.Context, operatorID, giftID uuid.UUID, request idempotency.Request, patch GiftPatch) (Gift, error) {
 	var gift Gift
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if gift, err = lockGift(tx, giftID); err != nil {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		_, isRepeat, err := request.ClaimKey(tx, giftID)
+		if err != nil {
+			return err
+		}
+		if gift, err = lockGift(tx, giftID); err != nil || isRepeat {
 			return err
 		}
 		if err := gift.applyPatch(patch); err != nil {

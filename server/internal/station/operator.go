@@ -11,6 +11,7 @@ import (
 	"jaeda/internal/apperror"
 	"jaeda/internal/audit"
 	"jaeda/internal/database"
+	"jaeda/internal/idempotency"
 	"jaeda/internal/metric"
 	"jaeda/internal/pagination"
 )
@@ -23,14 +24,23 @@ type Patch struct {
 	Active               *bool
 }
 
-// CreateStation stores station under a new id, and returns it with its API key.
-func (s *Service) CreateStation(ctx context.Context, operatorID uuid.UUID, station Station) (Station, string, error) {
+// CreateStation stores station under a new id, and returns it with its API key. A repeat
+// returns the stored station with a new key, because only the hash of the first one is kept.
+func (s *Service) CreateStation(ctx context.Context, operatorID uuid.UUID, request idempotency.Request, station Station) (Station, string, error) {
 	if err := station.normalizeTexts(); err != nil {
 		return Station{}, "", err
 	}
 	key, keyHash := generateKey()
 	station.ID, station.KeyHash, station.CreatedAt = database.NewID(), keyHash, s.clock.Now()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		stationID, isRepeat, err := request.ClaimKey(tx, station.ID)
+		if err != nil {
+			return err
+		}
+		if isRepeat {
+			station, err = s.replaceKey(tx, operatorID, stationID, keyHash)
+			return err
+		}
 		if err := tx.Create(&station).Error; err != nil {
 			return fmt.Errorf("create station: %w", err)
 		}
@@ -66,15 +76,21 @@ func (s *Service) RotateKey(ctx context.Context, operatorID, stationID uuid.UUID
 	var station Station
 	key, keyHash := generateKey()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if station, err = getStation(tx, stationID); err != nil {
-			return err
-		}
-		if err = tx.Model(&station).Update("key_hash", keyHash).Error; err != nil {
-			return fmt.Errorf("store the key of station %s: %w", stationID, err)
-		}
-		return audit.RecordWrite(tx, s.clock.Now(), operatorID, audit.StationKeyRotated, station.toAuditTarget())
+		station, err = s.replaceKey(tx, operatorID, stationID, keyHash)
+		return err
 	})
 	return station, key, err
+}
+
+func (s *Service) replaceKey(tx *gorm.DB, operatorID, stationID uuid.UUID, keyHash []byte) (Station, error) {
+	station, err := getStation(tx, stationID)
+	if err != nil {
+		return Station{}, err
+	}
+	if err := tx.Model(&station).Update("key_hash", keyHash).Error; err != nil {
+		return Station{}, fmt.Errorf("store the key of station %s: %w", stationID, err)
+	}
+	return station, audit.RecordWrite(tx, s.clock.Now(), operatorID, audit.StationKeyRotated, station.toAuditTarget())
 }
 
 // ListAllStations returns a page of the active and inactive stations that match query, newest first.

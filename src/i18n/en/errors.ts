@@ -25,6 +25,8 @@ export const errors = {
   gift_out_of_stock: 'This gift is sold out.',
   gift_cost_changed: 'This gift’s price has changed. Please check it again.',
   redemption_not_pending: 'This request has already been handled.',
+  idempotency_key_reused:
+    'Your earlier attempt was saved, without these latest changes. Go back and edit it from the list.',
   request_too_large: 'That’s too much to send at once.',
   file_type_unsupported: 'Only PDF, PNG and JPEG files are accepted.',
   value_out_of_range: 'A value is outside the range we can accept.',

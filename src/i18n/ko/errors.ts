@@ -28,6 +28,8 @@ export const errors: Translation<typeof en> = {
   gift_out_of_stock: '품절된 선물이에요.',
   gift_cost_changed: '선물 가격이 바뀌었어요. 다시 확인해 주세요.',
   redemption_not_pending: '이미 처리된 신청이에요.',
+  idempotency_key_reused:
+    '앞서 시도한 내용이 이미 저장돼서 방금 바꾼 내용은 반영되지 않았어요. 목록에서 다시 열어 수정해 주세요.',
   request_too_large: '한 번에 보내기에는 너무 커요.',
   file_type_unsupported: 'PDF, PNG, JPEG 파일만 올릴 수 있어요.',
   value_out_of_range: '입력할 수 있는 범위를 벗어난 값이 있어요.',

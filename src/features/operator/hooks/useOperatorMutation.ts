@@ -1,4 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { v4 as generateId } from 'uuid';
 import type { ApiClient } from '../../../services/api/client';
 import type { ApiError } from '../../../services/api/ApiError';
 import { useApi } from '../../../services/api/useApi';
@@ -9,13 +11,18 @@ import { invalidateRoots, type QueryRoot } from '../../../services/query/queryRo
  * show the same data. It also does so after a failure, which may mean that the data has changed.
  */
 export function useOperatorMutation<Input, Result>(
-  send: (api: ApiClient, input: Input) => Promise<Result>,
+  send: (api: ApiClient, input: Input, idempotencyKey: string) => Promise<Result>,
   memberRoots: QueryRoot[],
 ): UseMutationResult<Result, ApiError, Input> {
   const api = useApi();
   const queryClient = useQueryClient();
+  // A key is reused until it succeeds, so that a retry after a lost response is applied once.
+  const idempotencyKey = useRef<string>(undefined);
   return useMutation({
-    mutationFn: (input: Input) => send(api, input),
+    mutationFn: (input: Input) => send(api, input, (idempotencyKey.current ??= generateId())),
+    onSuccess: () => {
+      idempotencyKey.current = undefined;
+    },
     onSettled: () => {
       invalidateRoots(queryClient, ['operator', ...memberRoots]);
     },

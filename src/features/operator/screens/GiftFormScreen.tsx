@@ -26,7 +26,7 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
   const { control } = form;
   const { field: categoryField } = useController({ control, name: 'category' });
   const mutation = useOperatorMutation(
-    (api, input: GiftInput) => saveGift(api, gift, input),
+    (api, input: GiftInput, idempotencyKey) => saveGift(api, gift, input, idempotencyKey),
     ['gifts'],
   );
   useLeaveAfterSave(mutation.isSuccess);

@@ -27,7 +27,8 @@ export function MissionFormScreen({ route }: RootScreenProps<'OperatorMissionFor
   const { control } = form;
   const [kind, period] = useWatch({ control, name: ['kind', 'period'] });
   const mutation = useOperatorMutation(
-    (api, input: Schemas['NewMission']) => saveMission(api, mission, input),
+    (api, input: Schemas['NewMission'], idempotencyKey) =>
+      saveMission(api, mission, input, idempotencyKey),
     ['missions', 'home'],
   );
   useLeaveAfterSave(mutation.isSuccess);

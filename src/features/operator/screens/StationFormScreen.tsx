@@ -28,7 +28,8 @@ export function StationFormScreen({
   });
   const { control } = form;
   const mutation = useOperatorMutation(
-    (api, input: Schemas['NewStation']) => saveStation(api, station, input),
+    (api, input: Schemas['NewStation'], idempotencyKey) =>
+      saveStation(api, station, input, idempotencyKey),
     ['stations'],
   );
   // A new station's screen stays until its key has been shown.

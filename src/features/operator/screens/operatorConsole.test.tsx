@@ -70,8 +70,25 @@ test('an edit sends only the changed fields, and stock as a difference', async (
   await pressButton('Save');
 
   expect(standIns.api.getBodies('PATCH /operator/gifts/{id}')).toEqual([
-    { cost: 1200, stockDelta: 5 },
+    { cost: 1200, stockDelta: 5, idempotencyKey: expect.any(String) },
   ]);
+});
+
+test('saving again after a timeout repeats the idempotency key', async () => {
+  const standIns = createStandIns();
+  standIns.api.on('PATCH /operator/gifts/{id}', () => {
+    throw StubError.timeout();
+  });
+  await openGiftForm(standIns);
+  fireEvent.changeText(screen.getByLabelText('Quantity'), '5');
+  await pressButton('Save');
+  await screen.findByText('timeout');
+
+  await pressButton('Save');
+
+  const [firstBody, retriedBody] = standIns.api.getBodies('PATCH /operator/gifts/{id}');
+  expect(firstBody).toEqual({ stockDelta: 5, idempotencyKey: expect.any(String) });
+  expect(retriedBody).toEqual(firstBody);
 });
 
 test('a save that fails offline shows the error and keeps the input', async () => {

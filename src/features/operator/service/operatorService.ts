@@ -37,9 +37,10 @@ export function saveStation(
   api: ApiClient,
   station: OperatorStation | undefined,
   input: Schemas['NewStation'],
+  idempotencyKey: string,
 ): Promise<OperatorStation> {
   if (!station) {
-    return api.post('/operator/stations', { body: input });
+    return api.post('/operator/stations', { body: { ...input, idempotencyKey } });
   }
   const body = pickChangedFields(station, input);
   return api.patch('/operator/stations/{id}', { path: { id: station.id }, body });
@@ -53,21 +54,31 @@ export function saveMission(
   api: ApiClient,
   mission: OperatorMission | undefined,
   input: Schemas['NewMission'],
+  idempotencyKey: string,
 ): Promise<OperatorMission> {
   if (!mission) {
-    return api.post('/operator/missions', { body: input });
+    return api.post('/operator/missions', { body: { ...input, idempotencyKey } });
   }
   const { title, target, points, active } = input;
   const body = pickChangedFields(mission, { title, target, points, active });
   return api.patch('/operator/missions/{id}', { path: { id: mission.id }, body });
 }
 
-export function saveGift(api: ApiClient, gift: Gift | undefined, input: GiftInput): Promise<Gift> {
+export function saveGift(
+  api: ApiClient,
+  gift: Gift | undefined,
+  input: GiftInput,
+  idempotencyKey: string,
+): Promise<Gift> {
   if (!gift) {
-    return api.post('/operator/gifts', { body: input });
+    return api.post('/operator/gifts', { body: { ...input, idempotencyKey } });
   }
   const { stock: stockDelta, ...fields } = input;
-  const body = { ...pickChangedFields(gift, fields), ...(stockDelta !== 0 && { stockDelta }) };
+  const body = {
+    ...pickChangedFields(gift, fields),
+    ...(stockDelta !== 0 && { stockDelta }),
+    idempotencyKey,
+  };
   return api.patch('/operator/gifts/{id}', { path: { id: gift.id }, body });
 }
 
