@@ -58,7 +58,16 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	}
 	ctx, cancel := context.WithTimeout(ctx, s.timeout)
 	defer cancel()
-	return redactRecipient(client.DialAndSendWithContext(ctx, email))
+	// go-mail obeys ctx only while it dials, and then renews its timeout at several steps.
+	// An abandoned session ends by that timeout.
+	sendErrors := make(chan error, 1)
+	go func() { sendErrors <- client.DialAndSendWithContext(ctx, email) }()
+	select {
+	case <-ctx.Done():
+		return fmt.Errorf("wait for the mail server: %w", ctx.Err())
+	case err := <-sendErrors:
+		return redactRecipient(err)
+	}
 }
 
 func (s *SMTPSender) buildClientOptions() []mail.Option {
