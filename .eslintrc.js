@@ -90,11 +90,18 @@ module.exports = {
         '@typescript-eslint/no-restricted-imports': [
           'error',
           {
-            paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map(name => ({
-              name,
-              allowTypeImports: true,
-              message: 'Metro bundles the whole package; import the single module by its subpath.',
-            })),
+            paths: [
+              ...['lucide-react-native', 'date-fns', 'date-fns/locale'].map(name => ({
+                name,
+                allowTypeImports: true,
+                message:
+                  'Metro bundles the whole package; import the single module by its subpath.',
+              })),
+              ...['zod', 'zod/mini', 'zod/v4'].map(name => ({
+                name,
+                message: 'Import zod/v3; this entry point adds 0.4 MB of Hermes bytecode.',
+              })),
+            ],
           },
         ],
         'no-restricted-syntax': [

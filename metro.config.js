@@ -12,8 +12,8 @@ function createDirectoryPattern(directory) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines JAEDA_API_URL, so a cached transform is valid for one address only.
-  cacheVersion: process.env.JAEDA_API_URL ?? 'development',
+  // Babel inlines these variables, so a cached transform is valid for one set of values only.
+  cacheVersion: JSON.stringify([process.env.JAEDA_API_URL, process.env.JAEDA_GOOGLE_MAPS_API_KEY]),
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,

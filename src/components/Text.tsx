@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, type ReactElement } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, type Theme, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+import { joinHangulSyllables } from '../utils/joinHangulSyllables';
 
 export type TextVariant = keyof typeof typography;
 
@@ -33,17 +34,35 @@ export function getTextColor({ colors, tones }: Theme, color: TextColor): string
   }
 }
 
+/**
+ * Android breaks Korean lines inside words. Its `lineBreakWordStyle` attribute would clip text,
+ * because React Native measures text without it. Screen readers and the clipboard get the
+ * original text.
+ */
+function getWordWrapProps({ children, selectable }: NativeTextProps): NativeTextProps {
+  if (Platform.OS !== 'android' || selectable) {
+    return { children, lineBreakStrategyIOS: 'hangul-word' };
+  }
+  return {
+    accessibilityLabel: typeof children === 'string' ? children : undefined,
+    children: Children.map(children, child =>
+      typeof child === 'string' ? joinHangulSyllables(child) : child,
+    ),
+  };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
   return (
     <NativeText
-      lineBreakStrategyIOS="hangul-word"
+      {...getWordWrapProps({ children, selectable: props.selectable })}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[typography[variant], { color: getTextColor(theme, color), textAlign: align }, style]}
       {...props}

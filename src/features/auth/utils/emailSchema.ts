@@ -1,14 +1,15 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 
 export type EmailForm = { email: string };
 
-export function createEmailSchema(message: string): z.ZodMiniType<EmailForm, EmailForm> {
-  const address = z
-    .email({ pattern: z.regexes.html5Email, error: message })
-    .check(
-      z.regex(/@.+\../, message),
-      z.maxLength(limits.EmailCodeRequest.email.maxLength, message),
-    );
-  return z.object({ email: z.pipe(z.string().check(z.trim(), z.toLowerCase()), address) });
+/** The HTML standard's email pattern, with at least one dot in the domain. */
+const EMAIL_PATTERN =
+  /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?(\.[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?)+$/;
+
+export function createEmailSchema(message: string): z.ZodType<EmailForm, z.ZodTypeDef, EmailForm> {
+  const { maxLength } = limits.EmailCodeRequest.email;
+  return z.object({
+    email: z.string().trim().toLowerCase().max(maxLength, message).regex(EMAIL_PATTERN, message),
+  });
 }

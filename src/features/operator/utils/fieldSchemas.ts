@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import { parseDecimal } from '../../../utils/parseDecimal';
@@ -30,46 +30,39 @@ function createNumberSchema(
   parseText: (text: string) => number | null,
   { minimum, maximum }: NumberLimits,
   message: string,
-): z.ZodMiniType<number, string> {
-  return z.pipe(
-    z.pipe(
-      z.string(),
-      z.transform(text => parseText(text) ?? NaN),
-    ),
-    z.number(message).check(z.gte(minimum, message), z.lte(maximum, message)),
-  );
+): z.ZodType<number, z.ZodTypeDef, string> {
+  return z
+    .string()
+    .transform(parseText)
+    .pipe(z.number({ message }).min(minimum, message).max(maximum, message));
 }
 
 export function createIntegerSchema(
   t: Translate,
   range: NumberLimits,
-): z.ZodMiniType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   return createNumberSchema(parseInteger, range, t('validation.integer', { ...range }));
 }
 
 export function createDecimalSchema(
   t: Translate,
   range: NumberLimits,
-): z.ZodMiniType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   return createNumberSchema(parseSignedDecimal, range, t('validation.decimal', { ...range }));
 }
 
 export function createTextSchema(
   t: Translate,
   { minLength = 0, maxLength }: { minLength?: number; maxLength: number },
-): z.ZodMiniType<string, string> {
+): z.ZodType<string> {
   return z
     .string()
-    .check(
-      z.trim(),
-      z.minLength(minLength, t('validation.required')),
-      z.maxLength(maxLength, t('validation.tooLong', { maxLength })),
-    );
+    .trim()
+    .min(minLength, t('validation.required'))
+    .max(maxLength, t('validation.tooLong', { maxLength }));
 }
 
-export function createLocalizedTextSchema(
-  t: Translate,
-): z.ZodMiniType<Schemas['LocalizedText'], Schemas['LocalizedText']> {
+export function createLocalizedTextSchema(t: Translate): z.ZodType<Schemas['LocalizedText']> {
   return z.object({
     ko: createTextSchema(t, limits.LocalizedText.ko),
     en: createTextSchema(t, limits.LocalizedText.en),

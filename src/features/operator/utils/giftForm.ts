@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 import type { Gift, GiftInput } from '../service/operatorService';
 import { createIntegerSchema, createLocalizedTextSchema, type Translate } from './fieldSchemas';
@@ -27,26 +27,20 @@ export function createGiftValues(gift: Gift | undefined): GiftFormValues {
 export function createGiftSchema(
   t: Translate,
   isNew: boolean,
-): z.ZodMiniType<GiftInput, GiftFormValues> {
+): z.ZodType<GiftInput, z.ZodTypeDef, GiftFormValues> {
   const fields = z.object({
     name: createLocalizedTextSchema(t),
     category: z.enum(GIFT_CATEGORIES),
     cost: createIntegerSchema(t, limits.NewGift.cost),
-    stock: z.pipe(
-      z.pipe(
-        z.string(),
-        z.transform(text => (!isNew && text.trim() === '' ? '0' : text)),
-      ),
-      createIntegerSchema(t, limits.NewGift.stock),
-    ),
+    stock: z
+      .string()
+      .transform(text => (!isNew && text.trim() === '' ? '0' : text))
+      .pipe(createIntegerSchema(t, limits.NewGift.stock)),
     stockDirection: z.enum(STOCK_DIRECTIONS),
     active: z.boolean(),
   });
-  return z.pipe(
-    fields,
-    z.transform(({ stockDirection, stock, ...otherFields }) => ({
-      ...otherFields,
-      stock: stockDirection === 'add' ? stock : -stock,
-    })),
-  );
+  return fields.transform(({ stockDirection, stock, ...otherFields }) => ({
+    ...otherFields,
+    stock: stockDirection === 'add' ? stock : -stock,
+  }));
 }

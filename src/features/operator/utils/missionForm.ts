@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import type { OperatorMission } from '../service/operatorService';
@@ -25,7 +25,9 @@ export function createMissionValues(mission: OperatorMission | undefined): Missi
   };
 }
 
-export function createMissionSchema(t: Translate): z.ZodMiniType<NewMission, MissionFormValues> {
+export function createMissionSchema(
+  t: Translate,
+): z.ZodType<NewMission, z.ZodTypeDef, MissionFormValues> {
   return z.object({
     title: createLocalizedTextSchema(t),
     kind: z.enum(MISSION_KINDS),

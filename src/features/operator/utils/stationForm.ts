@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import type { OperatorStation } from '../service/operatorService';
@@ -20,7 +20,9 @@ export function createStationValues(station: OperatorStation | undefined): Stati
   };
 }
 
-export function createStationSchema(t: Translate): z.ZodMiniType<NewStation, StationFormValues> {
+export function createStationSchema(
+  t: Translate,
+): z.ZodType<NewStation, z.ZodTypeDef, StationFormValues> {
   const { name, address, hours, lat, lng, metrics } = limits.NewStation;
   return z.object({
     name: createTextSchema(t, name),
@@ -30,7 +32,7 @@ export function createStationSchema(t: Translate): z.ZodMiniType<NewStation, Sta
     lng: createDecimalSchema(t, lng),
     metrics: z
       .array(z.custom<Schemas['MeasurementType']>())
-      .check(z.minLength(metrics.minItems, t('validation.metrics'))),
+      .min(metrics.minItems, t('validation.metrics')),
     active: z.boolean(),
   });
 }

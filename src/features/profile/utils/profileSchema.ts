@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { subYears } from 'date-fns/subYears';
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import { parseDecimal } from '../../../utils/parseDecimal';
@@ -24,24 +24,24 @@ export function getBirthDateRange(today: Date): { earliest: string; latest: stri
 export function createProfileSchema(
   t: TFunction<'profile'>,
   today: Date,
-): z.ZodMiniType<ProfileValues, ProfileInput> {
+): z.ZodType<ProfileValues, z.ZodTypeDef, ProfileInput> {
   const { earliest, latest } = getBirthDateRange(today);
   const heightMessage = t('height.invalid', heightLimits);
 
   return z.object({
-    birthDate: z.string().check(
-      z.minLength(1, t('birthDate.required')),
-      z.refine(date => date >= earliest && date <= latest, t('birthDate.invalid', ageLimits)),
-    ),
-    sex: z.pipe(z.string(), z.enum(['m', 'f'], t('sex.required'))),
-    heightCm: z.pipe(
-      z.pipe(z.string(), z.transform(parseDecimal)),
-      z
-        .number(heightMessage)
-        .check(
-          z.gte(heightLimits.minimum, heightMessage),
-          z.lte(heightLimits.maximum, heightMessage),
-        ),
-    ),
+    birthDate: z
+      .string()
+      .min(1, t('birthDate.required'))
+      .refine(date => date >= earliest && date <= latest, t('birthDate.invalid', ageLimits)),
+    sex: z.string().pipe(z.enum(['m', 'f'], { message: t('sex.required') })),
+    heightCm: z
+      .string()
+      .transform(parseDecimal)
+      .pipe(
+        z
+          .number({ message: heightMessage })
+          .min(heightLimits.minimum, heightMessage)
+          .max(heightLimits.maximum, heightMessage),
+      ),
   });
 }

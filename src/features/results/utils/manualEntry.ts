@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '../../../services/api/types';
 import { parseDecimal } from '../../../utils/parseDecimal';
@@ -87,23 +87,21 @@ function findTimeError(
 export function createManualEntrySchema(
   rules: readonly Rule[],
   t: TFunction<'results'>,
-): z.ZodMiniType<ManualEntryValues, ManualEntryValues> {
+): z.ZodType<ManualEntryValues, z.ZodTypeDef, ManualEntryValues> {
   return z
     .object({
-      texts: z.record(z.string(), z.optional(z.string())),
+      texts: z.record(z.string(), z.string().optional()),
       when: z.enum(['now', 'earlier']),
       date: z.string(),
       time: z.string(),
     })
-    .check(
-      z.superRefine((values, context) => {
-        findValueErrors(values, rules, t).forEach((message, type) => {
-          context.addIssue({ code: 'custom', path: ['texts', type], message });
-        });
-        const timeError = findTimeError(values, t);
-        if (timeError) {
-          context.addIssue({ code: 'custom', path: ['time'], message: timeError });
-        }
-      }),
-    );
+    .superRefine((values, context) => {
+      findValueErrors(values, rules, t).forEach((message, type) => {
+        context.addIssue({ code: 'custom', path: ['texts', type], message });
+      });
+      const timeError = findTimeError(values, t);
+      if (timeError) {
+        context.addIssue({ code: 'custom', path: ['time'], message: timeError });
+      }
+    });
 }
