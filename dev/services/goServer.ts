@@ -6,7 +6,7 @@ import { LOOPBACK_ADDRESS } from './ports';
 import { startProcess, type ProcessService } from './processes';
 import { SetupError } from './SetupError';
 
-const SERVER_BINARY = path.join(CACHE_DIRECTORY, 'bin/jaeda');
+export const SERVER_BINARY = path.join(CACHE_DIRECTORY, 'bin/jaeda');
 
 const runFile = promisify(execFile);
 
