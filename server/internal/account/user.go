@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"jaeda/internal/apperror"
+	"jaeda/internal/calendar"
 	"jaeda/internal/clock"
 )
 
@@ -73,6 +74,11 @@ func (u User) GetLocation() *time.Location {
 		panic(fmt.Errorf("user %s has an invalid time_zone: %w", u.ID, err))
 	}
 	return location
+}
+
+// GetLocalDate returns the date of instant in the user's time zone.
+func (u User) GetLocalDate(instant time.Time) calendar.Date {
+	return calendar.DateOf(instant.In(u.GetLocation()))
 }
 
 // GetAge returns the completed years on the user's local date at now. It requires a profile.

@@ -51,6 +51,10 @@ func storeSamples(tx *gorm.DB, user account.User, samples []Sample, now time.Tim
 		return err
 	}
 	changes, err := upsertSamples(tx, user.ID, samples)
+	if err != nil || len(changes) == 0 {
+		return err
+	}
+	missions, err := mission.BeginProgressUpdate(tx, user, user.GetLocalDate(now))
 	if err != nil {
 		return err
 	}
@@ -64,10 +68,8 @@ func storeSamples(tx *gorm.DB, user account.User, samples []Sample, now time.Tim
 		changedDates[change.Type] = append(changedDates[change.Type], dates...)
 	}
 
-	if len(changedDates[TypeSteps]) > 0 {
-		if err := mission.RefreshStepProgress(tx, user, changedDates[TypeSteps]); err != nil {
-			return err
-		}
+	if err := missions.RefreshProgress(mission.KindSteps, changedDates[TypeSteps]...); err != nil {
+		return err
 	}
 	if len(changedDates[TypeSteps]) > 0 || len(changedDates[TypeSleepStage]) > 0 {
 		_, err = score.Recompute(tx, user, now)

@@ -46,22 +46,18 @@ type BoardItem struct {
 
 // boardRows is the result of boardQuery.
 type boardRows struct {
-	Items []struct {
-		BoardItem
-		// Revision is nil for an item that is not the current period of an active mission.
-		Revision *int `json:"revision"`
-	} `json:"items"`
-	WaterTapIDs      []uuid.UUID       `json:"water_tap_ids"`
-	CheckInIDs       []uuid.UUID       `json:"check_in_ids"`
-	Streaks          []streak          `json:"streaks"`
-	MissionRevisions map[uuid.UUID]int `json:"mission_revisions"`
+	Items           []BoardItem `json:"items"`
+	WaterTapIDs     []uuid.UUID `json:"water_tap_ids"`
+	CheckInIDs      []uuid.UUID `json:"check_in_ids"`
+	Streaks         []streak    `json:"streaks"`
+	HasNewRevisions bool        `json:"has_new_revisions"`
 }
 
 // boardQuery is one statement because Home includes it; each part is bounded by dates.
 const boardQuery = `
 SELECT json_build_object(
 	'items', (SELECT json_agg(item) FROM (
-		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, m.revision,
+		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period,
 			CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END AS period_start,
 			COALESCE(p.progress, 0) AS progress, COALESCE(p.status, 'open') AS status,
 			CASE WHEN p.status <> 'open' THEN p.target ELSE m.target END AS target,
@@ -72,7 +68,7 @@ SELECT json_build_object(
 			AND p.period_start = CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END
 		WHERE m.active
 		UNION ALL
-		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, NULL, p.period_start, p.progress, p.status, p.target, p.points
+		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period, p.period_start, p.progress, p.status, p.target, p.points
 		FROM mission_progress p
 		JOIN missions m ON m.id = p.mission_id
 		WHERE p.user_id = input.user_id AND p.status = 'completed' AND p.period_start >= input.oldest_start
@@ -82,7 +78,8 @@ SELECT json_build_object(
 	'check_in_ids', taps.check_in_ids,
 	'streaks', (SELECT json_agg(json_build_object('first_date', first_date, 'last_date', last_date))
 		FROM streaks WHERE user_id = input.user_id AND last_date >= input.monday - 1),
-	'mission_revisions', (SELECT mission_revisions FROM mission_states WHERE user_id = input.user_id))
+	'has_new_revisions', EXISTS (SELECT FROM missions WHERE (active OR effective_at >= input.oldest_start - 1)
+		AND to_jsonb(revision) IS DISTINCT FROM (SELECT mission_revisions FROM mission_states WHERE user_id = input.user_id) -> id::text))
 FROM (SELECT ?::uuid, ?::date, ?::date, ?::date) AS input (user_id, today, monday, oldest_start),
 LATERAL (
 	SELECT json_agg(id) FILTER (WHERE mission_id IS NULL) AS water_tap_ids,
@@ -91,16 +88,16 @@ LATERAL (
 ) AS taps`
 
 // GetBoard returns the member's missions. It takes one statement, except on the member's first
-// visit after a change of the catalog.
+// request after a change of the catalog.
 func (s *Service) GetBoard(ctx context.Context, user account.User) (Board, error) {
 	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
 	rows, err := loadBoardRows(s.db.WithContext(ctx), user.ID, today)
-	if err == nil && rows.hasCatalogChanges() {
+	if err == nil && rows.HasNewRevisions {
 		err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			if _, err := account.LockUser(tx, user.ID); err != nil {
 				return err
 			}
-			if err := applyCatalogChanges(tx, user, today); err != nil {
+			if _, err := BeginProgressUpdate(tx, user, today); err != nil {
 				return err
 			}
 			rows, err = loadBoardRows(tx, user.ID, today)
@@ -126,19 +123,9 @@ func loadBoardRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (boardRow
 	return rows, nil
 }
 
-func (r boardRows) hasCatalogChanges() bool {
-	for _, item := range r.Items {
-		if item.Revision != nil && *item.Revision != r.MissionRevisions[item.MissionID] {
-			return true
-		}
-	}
-	return false
-}
-
 func (r boardRows) buildBoard(today calendar.Date, location *time.Location) Board {
 	var current, claimable []BoardItem
-	for _, row := range r.Items {
-		item := row.BoardItem
+	for _, item := range r.Items {
 		item.PeriodEndsAt = item.Period.FindEnd(item.PeriodStart, location).UTC()
 		item.IsCurrent = item.PeriodStart == item.Period.FindStart(today)
 		if item.IsCurrent {

@@ -102,10 +102,7 @@ func (m *Mission) applyPatch(patch Patch, now time.Time) {
 	if patch.Active != nil {
 		m.Active = *patch.Active
 	}
-	if m.Target != previous.Target || (m.Active && !previous.Active) {
-		m.EffectiveAt = now
-		m.Revision++
-	}
+	m.recordRevision(previous, now)
 }
 
 func (m *Mission) toAuditTarget() audit.Target {

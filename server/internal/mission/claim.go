@@ -27,7 +27,7 @@ func (s *Service) ClaimMission(ctx context.Context, userID, missionID uuid.UUID,
 			return err
 		}
 		today := calendar.DateOf(now.In(user.GetLocation()))
-		if err := applyCatalogChanges(tx, user, today); err != nil {
+		if _, err := BeginProgressUpdate(tx, user, today); err != nil {
 			return err
 		}
 		progress, err := findProgress(tx, userID, missionID, periodStart)

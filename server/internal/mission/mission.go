@@ -34,10 +34,11 @@ type Mission struct {
 	Points    int
 	Active    bool
 	CreatedAt time.Time
-	// EffectiveAt is when the mission was last activated or given another target.
+	// Revision counts the edits of Target, Points and Active, from 1. It began at EffectiveAt.
+	Revision    int
 	EffectiveAt time.Time
-	// Revision changes with EffectiveAt, and tells whose progress has to be evaluated again.
-	Revision int
+	// PreviousTerms has one element for each earlier revision, oldest first.
+	PreviousTerms []terms `gorm:"serializer:json"`
 }
 
 // Service manages missions and members' progress.
@@ -61,12 +62,4 @@ func findMission(db *gorm.DB, missionID uuid.UUID) (Mission, error) {
 		return Mission{}, fmt.Errorf("load mission %s: %w", missionID, err)
 	}
 	return mission, nil
-}
-
-func listActiveMissions(db *gorm.DB, kinds ...Kind) ([]Mission, error) {
-	var missions []Mission
-	if err := db.Where("active AND kind IN ?", kinds).Find(&missions).Error; err != nil {
-		return nil, fmt.Errorf("list active missions: %w", err)
-	}
-	return missions, nil
 }

@@ -1,6 +1,7 @@
 package mission
 
 import (
+	"slices"
 	"time"
 
 	"jaeda/internal/calendar"
@@ -29,6 +30,16 @@ func (p Period) FindStart(date calendar.Date) calendar.Date {
 // FindEnd returns the instant at which the period that begins on start ends.
 func (p Period) FindEnd(start calendar.Date, location *time.Location) time.Time {
 	return p.findNextStart(start).StartIn(location)
+}
+
+// listStarts returns the distinct starts of the periods that contain dates, in ascending order.
+func (p Period) listStarts(dates []calendar.Date) []calendar.Date {
+	starts := make([]calendar.Date, len(dates))
+	for index, date := range dates {
+		starts[index] = p.FindStart(date)
+	}
+	slices.Sort(starts)
+	return slices.Compact(starts)
 }
 
 func (p Period) countDays() int {

@@ -3,7 +3,6 @@ package mission
 import (
 	"github.com/google/uuid"
 
-	"jaeda/internal/account"
 	"jaeda/internal/calendar"
 )
 
@@ -50,12 +49,6 @@ func (p periodProgress) applyAmount(mission Mission, amount int) periodProgress 
 		p.Progress = max(p.Progress, p.Target)
 	}
 	return p
-}
-
-// isPeriodEligible reports whether the period ended after both the mission and the account were created.
-func (m Mission) isPeriodEligible(user account.User, start calendar.Date) bool {
-	end := m.Period.FindEnd(start, user.GetLocation())
-	return end.After(m.CreatedAt) && end.After(user.CreatedAt)
 }
 
 // dailyAmount is the steps, water taps or check-ins of one date. MissionID is set for check-ins.

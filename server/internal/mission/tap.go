@@ -19,6 +19,8 @@ const WaterTapLimit = 20
 const (
 	maxTapAge    = 7 * 24 * time.Hour
 	maxClockSkew = 10 * time.Minute
+	// tapRetention exceeds a weekly period plus maxTapAge, after which no progress is computed from a tap.
+	tapRetention = 30 * 24 * time.Hour
 )
 
 // Tap is a water tap or a check-in. The client generates ID, so that a retry counts once.
@@ -38,7 +40,8 @@ type missionTap struct {
 
 // RecordWaterTap counts tap toward every active water mission, on the local date of TappedAt.
 func (s *Service) RecordWaterTap(ctx context.Context, userID uuid.UUID, tap Tap) error {
-	return s.recordOnce(ctx, userID, tap, func(tx *gorm.DB, user account.User, row missionTap) error {
+	return s.recordOnce(ctx, userID, tap, func(update ProgressUpdate, row missionTap) error {
+		tx := update.tx
 		var tapCount int64
 		err := tx.Model(&missionTap{}).
 			Where("user_id = ? AND local_date = ? AND mission_id IS NULL", userID, row.LocalDate).
@@ -52,16 +55,21 @@ func (s *Service) RecordWaterTap(ctx context.Context, userID uuid.UUID, tap Tap)
 		if err := tx.Create(&row).Error; err != nil {
 			return fmt.Errorf("store water tap: %w", err)
 		}
-		return refreshKindProgress(tx, user, KindWater, []calendar.Date{row.LocalDate})
+		return update.RefreshProgress(KindWater, row.LocalDate)
 	})
 }
 
-// RecordCheckIn advances an active custom mission by one. Past the target it has no effect.
+// RecordCheckIn advances a custom mission by one. Past the target it has no effect.
 func (s *Service) RecordCheckIn(ctx context.Context, userID, missionID uuid.UUID, tap Tap) error {
-	return s.recordOnce(ctx, userID, tap, func(tx *gorm.DB, user account.User, row missionTap) error {
-		mission, err := findMission(tx.Where("active"), missionID)
+	return s.recordOnce(ctx, userID, tap, func(update ProgressUpdate, row missionTap) error {
+		tx := update.tx
+		mission, err := findMission(tx, missionID)
 		if err != nil {
 			return err
+		}
+		periods := mission.listPeriods(update.user, row.LocalDate)
+		if !mission.Active && len(periods) == 0 {
+			return apperror.New(apperror.NotFound, "mission %s is not active", missionID)
 		}
 		if mission.Kind != KindCustom {
 			return apperror.New(apperror.RequestInvalid, "mission %s has kind %s; only kind custom takes check-ins", missionID, mission.Kind).WithField("id")
@@ -70,7 +78,6 @@ func (s *Service) RecordCheckIn(ctx context.Context, userID, missionID uuid.UUID
 		if err != nil {
 			return err
 		}
-		periods := mission.listPeriods(user, row.LocalDate)
 		if progress.Status != StatusOpen || len(periods) == 0 {
 			return nil
 		}
@@ -84,7 +91,7 @@ func (s *Service) RecordCheckIn(ctx context.Context, userID, missionID uuid.UUID
 
 // recordOnce calls record under the member's lock, unless tap is already stored. A retry
 // succeeds even when the limit was reached or the tap became too old in the meantime.
-func (s *Service) recordOnce(ctx context.Context, userID uuid.UUID, tap Tap, record func(*gorm.DB, account.User, missionTap) error) error {
+func (s *Service) recordOnce(ctx context.Context, userID uuid.UUID, tap Tap, record func(ProgressUpdate, missionTap) error) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := account.LockUser(tx, userID)
 		if err != nil {
@@ -97,11 +104,20 @@ func (s *Service) recordOnce(ctx context.Context, userID uuid.UUID, tap Tap, rec
 		if storedCount > 0 {
 			return nil
 		}
-		if now := s.clock.Now(); tap.TappedAt.Before(now.Add(-maxTapAge)) || tap.TappedAt.After(now.Add(maxClockSkew)) {
+		now := s.clock.Now()
+		if tap.TappedAt.Before(now.Add(-maxTapAge)) || tap.TappedAt.After(now.Add(maxClockSkew)) {
 			return apperror.New(apperror.ValueOutOfRange, "tappedAt %s is more than %s before or %s after the server clock",
 				tap.TappedAt.Format(time.RFC3339), maxTapAge, maxClockSkew).WithField("tappedAt")
 		}
-		localDate := calendar.DateOf(tap.TappedAt.In(user.GetLocation()))
-		return record(tx, user, missionTap{UserID: userID, ID: tap.ID, TappedAt: tap.TappedAt, LocalDate: localDate})
+		update, err := BeginProgressUpdate(tx, user, user.GetLocalDate(now))
+		if err != nil {
+			return err
+		}
+		return record(update, missionTap{UserID: userID, ID: tap.ID, TappedAt: tap.TappedAt, LocalDate: user.GetLocalDate(tap.TappedAt)})
 	})
+}
+
+// DeleteOldTaps removes the taps that are past their retention. Progress and streaks stay.
+func (s *Service) DeleteOldTaps(ctx context.Context) error {
+	return s.db.WithContext(ctx).Where("tapped_at < ?", s.clock.Now().Add(-tapRetention)).Delete(&missionTap{}).Error
 }
