@@ -20,6 +20,8 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "delete-expired-reports", Interval: time.Hour, Run: services.Reports.DeleteExpired},
 		{Name: "retry-undelivered-events", Interval: time.Minute, Run: services.Events.RetryUndeliveredEvents},
 		{Name: "delete-old-events", Interval: time.Hour, Run: services.Events.DeleteOldEvents},
+		{Name: "delete-old-device-samples", Interval: 24 * time.Hour, Run: services.Activity.DeleteOldSamples},
+		{Name: "delete-old-mission-taps", Interval: 24 * time.Hour, Run: services.Missions.DeleteOldTaps},
 		{Name: "delete-expired-rate-limit-counters", Interval: 10 * time.Minute, Run: func(ctx context.Context) error {
 			return ratelimit.DeleteExpired(a.DB.WithContext(ctx), a.Clock.Now())
 		}},
