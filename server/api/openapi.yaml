@@ -1318,12 +1318,12 @@ components:
         unit: { type: string, maxLength: 32 }
     StationUpload:
       description: >-
-        Exactly one of `memberCode` and `uploadToken` is given.
+        Exactly one of `memberCode` and `uploadToken` is given; the other is omitted or null.
       type: object
       required: [stationId, measuredAt, items]
       properties:
-        memberCode: { type: string, maxLength: 64 }
-        uploadToken: { type: string, maxLength: 512 }
+        memberCode: { type: string, maxLength: 64, nullable: true }
+        uploadToken: { type: string, maxLength: 512, nullable: true }
         stationId: { type: string, format: uuid }
         measuredAt: { type: string, format: date-time }
         items:
@@ -1661,7 +1661,7 @@ components:
           type: number
           format: double
         origin: { $ref: '#/components/schemas/SampleOrigin' }
-        deviceId: { type: string, format: uuid }
+        deviceId: { type: string, format: uuid, nullable: true }
     DeviceSampleBatch:
       type: object
       required: [samples]

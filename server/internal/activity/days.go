@@ -14,6 +14,12 @@ import (
 
 const maxDayCount = 31
 
+// Within these dates, every local hour is an instant that RFC 3339 can express.
+var (
+	minDate = calendar.NewDate(1970, time.January, 1)
+	maxDate = calendar.NewDate(9998, time.December, 31)
+)
+
 const dailyColumns = `local_date, step_count, heart_rate_minimum, heart_rate_maximum, heart_rate_average,
 	sleep_minutes, sleep_awake_minutes, sleep_light_minutes, sleep_deep_minutes, sleep_rem_minutes`
 
@@ -30,6 +36,9 @@ func (s *Service) ListDays(ctx context.Context, user account.User, first, last c
 	dayCount := int(last-first) + 1
 	if dayCount < 1 || dayCount > maxDayCount {
 		return nil, apperror.New(apperror.RequestInvalid, "from %s and to %s must span 1 to %d dates", first, last, maxDayCount).WithField("to")
+	}
+	if first < minDate || last > maxDate {
+		return nil, apperror.New(apperror.ValueOutOfRange, "from %s and to %s must lie within %s to %s", first, last, minDate, maxDate).WithField("from")
 	}
 	columns := dailyColumns
 	if dayCount == 1 {

@@ -68,6 +68,10 @@ func (s *Service) PairDevice(ctx context.Context, userID uuid.UUID, kind DeviceK
 
 // UpdateDevice applies patch. The sync time never moves backwards or past the server clock.
 func (s *Service) UpdateDevice(ctx context.Context, userID, deviceID uuid.UUID, patch DevicePatch) (Device, error) {
+	if patch.LastSyncAt != nil && patch.LastSyncAt.Before(minDate.Time()) {
+		return Device{}, apperror.New(apperror.ValueOutOfRange, "lastSyncAt %s is before %s", patch.LastSyncAt.Format(time.RFC3339), minDate).
+			WithField("lastSyncAt")
+	}
 	if now := s.clock.Now(); patch.LastSyncAt != nil && patch.LastSyncAt.After(now) {
 		patch.LastSyncAt = &now
 	}

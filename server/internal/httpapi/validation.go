@@ -32,6 +32,9 @@ func init() {
 // validateRequest checks the parameters and the body against the contract. It
 // does not call openapi3filter.ValidateRequest, which buffers multipart bodies.
 func validateRequest(c *gin.Context) error {
+	if err := normalizeURL(c.Request.URL); err != nil {
+		return err
+	}
 	route := getOperation(c).route
 	input := &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
@@ -41,9 +44,6 @@ func validateRequest(c *gin.Context) error {
 	}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
-	}
-	if err := validateURLText(c.Request.URL); err != nil {
-		return err
 	}
 	for _, parameter := range route.Operation.Parameters {
 		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
@@ -109,15 +109,25 @@ func decodeJSON(data []byte, schemaName string, target any) error {
 	return nil
 }
 
-// validateURLText refuses text that PostgreSQL cannot store.
-func validateURLText(requestURL *url.URL) error {
-	query, err := url.QueryUnescape(requestURL.RawQuery)
+// normalizeURL removes the empty query parameters, as in `?cursor=&limit=`, and refuses
+// text that PostgreSQL cannot store.
+func normalizeURL(requestURL *url.URL) error {
+	query, err := url.ParseQuery(requestURL.RawQuery)
 	if err != nil {
 		return apperror.New(apperror.RequestInvalid, "the query string is malformed: %v", err)
 	}
-	if text := requestURL.Path + "?" + query; !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+	text := requestURL.Path
+	for name, values := range query {
+		value := strings.Join(values, " ")
+		if value == "" {
+			query.Del(name)
+		}
+		text += " " + value
+	}
+	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
 		return apperror.New(apperror.RequestInvalid, "the URL must be UTF-8 without NUL characters")
 	}
+	requestURL.RawQuery = query.Encode()
 	return nil
 }
 

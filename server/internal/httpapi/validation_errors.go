@@ -13,6 +13,13 @@ import (
 	"jaeda/internal/apperror"
 )
 
+// formatRequirements replace the validator's reasons, which quote a regular expression.
+var formatRequirements = map[string]string{
+	"date":      "must be a date such as 2027-01-13",
+	"date-time": "must be an RFC 3339 time such as 2027-01-13T12:00:00+09:00",
+	"uuid":      "must be a UUID",
+}
+
 // toValidationError describes a failed schema check. parameterName is empty for a body.
 func toValidationError(parameterName string, err error) error {
 	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
@@ -20,7 +27,11 @@ func toValidationError(parameterName string, err error) error {
 		return apperror.New(apperror.RequestInvalid, "%.300s", err.Error()).WithField(parameterName)
 	}
 	field := formatFieldPath(parameterName, schemaError.JSONPointer())
-	message := fmt.Sprintf("%s: %.300s", cmp.Or(field, "body"), schemaError.Reason)
+	reason := schemaError.Reason
+	if schemaError.SchemaField == "format" {
+		reason = cmp.Or(formatRequirements[schemaError.Schema.Format], reason)
+	}
+	message := fmt.Sprintf("%s: %.300s", cmp.Or(field, "body"), reason)
 	if schemaError.SchemaField != "required" && schemaError.SchemaField != "properties" {
 		message += ", got " + formatValue(schemaError.Value)
 	}
