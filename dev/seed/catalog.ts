@@ -25,19 +25,19 @@ type MissionRow = [
 
 const MISSIONS: MissionRow[] = [
   ['7,000보 걷기', 'Walk 7,000 steps', 'steps', 'daily', 7000, 100],
-  ['물 8잔 마시기', 'Drink 8 glasses of water', 'water', 'daily', 8, 50],
+  ['물 8잔 마시기', 'Drink 8 glasses', 'water', 'daily', 8, 50],
   ['5분 스트레칭하기', 'Stretch for 5 minutes', 'custom', 'daily', 1, 30],
-  ['일주일에 50,000보 걷기', 'Walk 50,000 steps this week', 'steps', 'weekly', 50_000, 500],
-  ['일주일에 3번 운동하기', 'Exercise 3 times this week', 'custom', 'weekly', 3, 300],
+  ['50,000보 걷기', 'Walk 50,000 steps', 'steps', 'weekly', 50_000, 500],
+  ['3번 운동하기', 'Exercise 3 times', 'custom', 'weekly', 3, 300],
 ];
 
 type GiftRow = [ko: string, en: string, Schemas['GiftCategory'], cost: number, stock: number];
 
 const GIFTS: GiftRow[] = [
-  ['생수 500 mL', 'Bottled water, 500 mL', 'store', 150, 500],
+  ['생수', 'Bottled water', 'store', 150, 500],
   ['비타민 음료', 'Vitamin drink', 'health', 300, 120],
   ['아메리카노', 'Americano', 'cafe', 500, 80],
-  ['편의점 3,000원권', '₩3,000 convenience store voucher', 'store', 1000, 40],
+  ['편의점 상품권', 'Store voucher', 'store', 1000, 40],
   ['헬스장 1일 이용권', 'Gym day pass', 'fitness', 2000, 3],
   ['영화 관람권', 'Cinema ticket', 'culture', 3500, 0],
   ['보온 텀블러', 'Insulated tumbler', 'other', 4000, 15],

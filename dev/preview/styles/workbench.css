@@ -51,7 +51,7 @@ p {
   width: 390px;
   height: clamp(568px, 100vh - 60px, 844px);
   border: 0;
-  border-radius: 46px;
+  clip-path: inset(0 round 46px);
   background: var(--card);
 }
 
