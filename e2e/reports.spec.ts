@@ -15,7 +15,7 @@ test('"Consult a doctor" leads to a shared link that a doctor can read', async (
     .getByTestId('advice-notice')
     .getByRole('button', { name: 'Report for your doctor' })
     .click();
-  await page.getByLabel('Period', { exact: true }).getByText('3 months').click();
+  await page.getByLabel('Period for a new link').getByText('3 months').click();
   await page.getByRole('button', { name: 'Create link' }).click();
   await expect(page.getByRole('img', { name: 'QR code of your report link' })).toBeVisible();
   await page.getByRole('button', { name: 'Share link' }).click();

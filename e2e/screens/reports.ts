@@ -6,7 +6,7 @@ import { defineScenarios, type ScenarioContext } from '../support/scenarios';
 async function openReportScreen({ app, page, member }: ScenarioContext): Promise<void> {
   await app.open(member);
   await app.navigate('Report');
-  await page.getByText(app.t('reports:intro.title')).waitFor();
+  await page.getByText(app.t('reports:privacy')).waitFor();
 }
 
 async function openWithLinks(context: ScenarioContext): Promise<void> {
@@ -86,6 +86,7 @@ export const scenarios = defineScenarios({
     await failRequests(page, '**/api/reports');
     await page.getByRole('button', { name: app.t('reports:create') }).click();
     await page.getByText('service_unavailable').waitFor();
+    await page.getByText(app.t('common:offline.unreachable')).last().waitFor();
   },
   link: openLink,
   'link-revoke': async context => {

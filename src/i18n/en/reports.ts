@@ -5,11 +5,11 @@ export const reports = {
     message: 'Your doctor opens one page in a browser, and can print it. No app is needed.',
   },
   contents: {
-    latest: 'Latest values and where each came from',
+    latest: 'Latest values and their sources',
     averages: 'Blood pressure averages',
     trends: 'Trends over the period',
   },
-  period: 'Period',
+  period: 'Period for a new link',
   months_one: '{{count}} month',
   months_other: '{{count}} months',
   lastMonths_one: 'Last {{count}} month',

@@ -12,7 +12,7 @@ export const reports: Translation<typeof en> = {
     averages: '혈압 평균',
     trends: '기간 동안의 변화 추이',
   },
-  period: '기간',
+  period: '새 링크에 담을 기간',
   months_other: '{{count}}개월',
   lastMonths_other: '최근 {{count}}개월',
   privacy:

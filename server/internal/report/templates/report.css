@@ -392,7 +392,7 @@ figcaption small {
   }
   .values tr {
     display: grid;
-    grid-template-columns: 1fr auto;
+    grid-template-columns: auto minmax(5.5rem, 1fr);
     align-items: baseline;
     column-gap: 0.75rem;
     padding: 0.75rem 0;

@@ -89,8 +89,7 @@ export function ReportScreen(): ReactElement {
                 message={t('noResults.message')}
               />
             )}
-            <ActiveLinks reports={reports} />
-            <ReportOverview />
+            {reports.length > 0 ? <ActiveLinks reports={reports} /> : <ReportOverview />}
             <Card>
               <Text role="heading" variant="headline">
                 {t('period')}
