@@ -13,7 +13,9 @@ const LARGE_PHONE = { width: 430, height: 932 };
 /** Returns the height of the content that the visible scroll views hide. */
 function measureOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
-    const overflows = [...document.querySelectorAll('div')]
+    const overflows = [
+      ...(document.querySelector('[aria-modal="true"]') ?? document).querySelectorAll('div'),
+    ]
       .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
       .filter(element => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
       .map(element => element.scrollHeight - element.clientHeight);

@@ -34,7 +34,9 @@ function getButtonColors(
     return { backgroundColor: 'transparent', color: isDisabled ? 'muted' : 'primary' };
   }
   if (isDisabled) {
-    return { backgroundColor: colors.border, color: 'muted' };
+    // A disabled button must not look heavier than the enabled neutral one beside it.
+    const isFilled = variant === 'primary' || variant === 'destructive';
+    return { backgroundColor: isFilled ? colors.border : `${colors.fill}80`, color: 'muted' };
   }
   switch (variant) {
     case 'primary':
@@ -103,7 +105,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 54, paddingHorizontal: spacing.lg, borderRadius: radius.button },
   small: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: 64,
     paddingHorizontal: 14,
     borderRadius: 14,
   },

@@ -35,7 +35,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected, floating && styles.floating]}>
+      <View style={[styles.chip, floating && styles.floating, selected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="label" color={color}>
           {label}
@@ -82,10 +82,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.fill,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  floating: { boxShadow: `0px 1px 3px ${colors.backdrop}22` },
+  floating: { backgroundColor: colors.card, boxShadow: `0px 1px 3px ${colors.backdrop}22` },
   wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

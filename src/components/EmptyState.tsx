@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Button, type ButtonProps } from './Button';
+import { ErrorCode } from './ErrorCode';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -11,7 +12,7 @@ interface EmptyStateProps {
   icon: IconComponent;
   title: string;
   message?: string;
-  caption?: string;
+  errorCode?: string;
   tone?: Tone;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant' | 'loading'>;
 }
@@ -20,7 +21,7 @@ export function EmptyState({
   icon,
   title,
   message,
-  caption,
+  errorCode,
   tone = 'primary',
   action,
 }: EmptyStateProps): ReactElement {
@@ -40,11 +41,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {caption ? (
-        <Text variant="caption" color="muted" align="center">
-          {caption}
-        </Text>
-      ) : null}
+      {errorCode ? <ErrorCode code={errorCode} /> : null}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

@@ -24,7 +24,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       tone="danger"
       title={t('loadFailed')}
       message={message}
-      caption={code}
+      errorCode={code}
       action={{ label: t('retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
     />
   );
@@ -43,7 +43,7 @@ export function InlineError({ error }: { error: unknown }): ReactElement | null 
         tone="danger"
         icon={CircleAlert}
         title={description.message}
-        message={description.code}
+        errorCode={description.code}
       />
     </View>
   );

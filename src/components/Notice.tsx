@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../constants/theme';
 import { Card } from './Card';
+import { ErrorCode } from './ErrorCode';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface NoticeProps {
   icon: IconComponent;
   title: string;
   message?: string;
+  errorCode?: string;
   children?: ReactNode;
   testID?: string;
 }
@@ -21,6 +23,7 @@ export function Notice({
   icon,
   title,
   message,
+  errorCode,
   children,
   testID,
 }: NoticeProps): ReactElement {
@@ -33,6 +36,7 @@ export function Notice({
             {title}
           </Text>
           {message ? <Text style={styles.message}>{message}</Text> : null}
+          {errorCode ? <ErrorCode code={errorCode} /> : null}
         </View>
       </Row>
       {children}

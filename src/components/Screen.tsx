@@ -7,6 +7,7 @@ import { spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Room for a field's error line between the focused field and the keyboard or footer. */
@@ -43,6 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const refreshProps = usePullToRefresh(onRefresh);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const [footerHeight, setFooterHeight] = useState(0);
   const footerHeightAboveKeyboard = footer ? Math.max(footerHeight - insets.bottom, 0) : 0;
 
@@ -59,6 +61,7 @@ export function Screen({
       {showOfflineBanner && <OfflineBanner message={offlineMessage} style={styles.banner} />}
       {scrollable ? (
         <KeyboardAwareScrollView
+          {...(footer ? measurementProps : null)}
           tabIndex={0}
           bottomOffset={footerHeightAboveKeyboard + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
@@ -79,7 +82,11 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomClearance }]}
+            style={[
+              styles.footer,
+              isOverflowing && styles.footerEdge,
+              { paddingBottom: bottomClearance },
+            ]}
           >
             {footer}
           </View>
@@ -98,6 +105,9 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.page,
     backgroundColor: colors.page,
   },
+  footerEdge: { borderTopColor: colors.border },
 }));

@@ -9,6 +9,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -46,6 +47,7 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -84,6 +86,7 @@ export function Sheet({
             </Row>
           ) : null}
           <ScrollView
+            {...measurementProps}
             tabIndex={0}
             bounces={false}
             keyboardShouldPersistTaps="handled"
@@ -92,7 +95,9 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isOverflowing && styles.footerEdge]}>{footer}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -115,5 +120,13 @@ const useStyles = createStyles(({ colors, shadow }) => ({
   title: { flex: 1 },
   scrollView: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.card,
+  },
+  footerEdge: { borderTopColor: colors.border },
 }));

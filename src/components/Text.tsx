@@ -3,6 +3,7 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 
 import { typography, type Theme, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+import { joinKoreanPhrases } from '../utils/joinKoreanPhrases';
 import { joinHangulSyllables } from '../utils/joinHangulSyllables';
 
 export type TextVariant = keyof typeof typography;
@@ -40,12 +41,16 @@ export function getTextColor({ colors, tones }: Theme, color: TextColor): string
  * original text.
  */
 function getWordWrapProps({ children, selectable }: NativeTextProps): NativeTextProps {
-  if (Platform.OS !== 'android' || selectable) {
+  if (selectable) {
     return { children, lineBreakStrategyIOS: 'hangul-word' };
+  }
+  const phrases = typeof children === 'string' ? joinKoreanPhrases(children) : children;
+  if (Platform.OS !== 'android') {
+    return { children: phrases, lineBreakStrategyIOS: 'hangul-word' };
   }
   return {
     accessibilityLabel: typeof children === 'string' ? children : undefined,
-    children: Children.map(children, child =>
+    children: Children.map(phrases, child =>
       typeof child === 'string' ? joinHangulSyllables(child) : child,
     ),
   };

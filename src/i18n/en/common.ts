@@ -19,6 +19,7 @@ export const common = {
   loading: 'Loading',
   clearSearch: 'Clear search',
   pointsBalance: 'My points, {{points}}',
+  errorCode: 'Error code:',
   loadFailed: 'We couldn’t load this',
   offline: {
     unreachable: 'Can’t reach the server. Showing saved data.',

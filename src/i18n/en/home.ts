@@ -42,6 +42,7 @@ export const home = {
     steps: 'Daily steps',
     sleep: 'Sleep',
     stepsValue: '{{steps}} steps',
+    stressValue: '{{value}} / 100',
     weekAverage: '7-day average',
     tooFew: 'Too few',
     tooShort: 'Too short',

@@ -24,7 +24,7 @@ export const auth: Translation<typeof en> = {
     title: '메일함을 확인해 주세요',
     message: '{{email}} 주소로 보낸 인증번호를 입력해 주세요.',
     label: '6자리 인증번호',
-    hint: '인증번호는 10분 동안 쓸 수 있어요. 메일이 없으면 스팸함도 확인해 주세요.',
+    hint: '인증번호는 10분 동안 쓸 수 있어요.\n메일이 없으면 스팸함도 확인해 주세요.',
     submit: '계속하기',
     resend: '인증번호 다시 받기',
     resendIn: '{{time}} 후에 다시 받기',

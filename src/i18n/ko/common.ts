@@ -22,6 +22,7 @@ export const common: Translation<typeof en> = {
   loading: '불러오는 중',
   clearSearch: '검색어 지우기',
   pointsBalance: '내 포인트, {{points}}',
+  errorCode: '오류 코드:',
   loadFailed: '불러오지 못했어요',
   offline: {
     unreachable: '서버에 연결할 수 없어 저장된 내용을 보여 드려요.',

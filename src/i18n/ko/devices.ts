@@ -47,8 +47,8 @@ export const devices: Translation<typeof en> = {
     fullMessage: '체중계에서 사용자 한 명을 삭제한 뒤 다시 동기화해 주세요.',
   },
   unrecognized: {
-    title: '이 휴대폰에 연결되지 않은 기기예요',
-    message: '다른 휴대폰에서 연결한 기기예요. 여기서 쓰려면 다시 연결해 주세요.',
+    title: '다른 휴대폰에서 연결한 기기예요',
+    message: '이 휴대폰에서 쓰려면 다시 연결해 주세요.',
   },
   scan: {
     found: '연결할 기기를 골라 주세요',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const home: Translation<typeof en> = {
   title: '오늘',
   synced: '{{time}} 동기화',
-  notSynced: '아직 동기화 전',
+  notSynced: '동기화 기록 없음',
   devices: '기기',
   settings: '설정',
   showMemberCode: '회원 코드 보기',
@@ -33,7 +33,7 @@ export const home: Translation<typeof en> = {
   start: {
     station: { title: '측정소 찾기', subtitle: '전국 어디서나 무료예요' },
     band: { title: '밴드 연결하기', subtitle: '걸음 수, 심박수, 수면' },
-    phone: { title: '휴대폰 걸음 수 쓰기', subtitle: '밴드가 없어도 돼요' },
+    phone: { title: '휴대폰 걸음 수 가져오기', subtitle: '밴드가 없어도 돼요' },
   },
   breakdown: {
     title: '나의 건강관리지수',
@@ -42,6 +42,7 @@ export const home: Translation<typeof en> = {
     steps: '하루 걸음 수',
     sleep: '수면',
     stepsValue: '{{steps}}보',
+    stressValue: '{{value}} / 100',
     weekAverage: '7일 평균',
     tooFew: '너무 적어요',
     tooShort: '너무 짧아요',

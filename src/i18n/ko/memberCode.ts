@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const memberCode: Translation<typeof en> = {
   title: '회원 코드',
-  subtitle: '측정기의 리더에 비춰 주세요',
+  subtitle: '측정기의 QR 리더기에 대 주세요',
   refresh: '새 코드 받기',
   qrLabel: '회원 코드 QR',
   timeLeft: '코드의 남은 시간',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const missions: Translation<typeof en> = {
   title: '미션',
   todayTitle: '오늘의 미션',
-  sections: { earlier: '아직 안 받은 포인트', daily: '오늘', weekly: '이번 주' },
+  sections: { earlier: '받지 않은 포인트', daily: '오늘', weekly: '이번 주' },
   resetsIn: '{{duration}} 남았어요',
   daysLeft_other: '{{count}}일 남았어요',
   collectWithin: '7일 안에 받아 주세요',

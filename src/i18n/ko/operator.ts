@@ -30,7 +30,7 @@ export const operator: Translation<typeof en> = {
   },
   stations: {
     title: '측정소',
-    summary: '위치, 운영 시간, 키',
+    summary: '위치, 운영 시간, 측정소 키',
     search: '이름이나 주소로 검색',
     add: '측정소 추가',
     edit: '측정소 수정',
@@ -98,7 +98,7 @@ export const operator: Translation<typeof en> = {
       custom_other: '{{count, number}}회',
     },
     targetHints: {
-      steps: '동기화된 걸음 수로 자동으로 채워져요.',
+      steps: '동기화된 걸음 수로 달성 여부를 확인해요.',
       water: '회원은 하루에 20잔까지 기록할 수 있어요.',
       custom: '회원이 실천할 때마다 한 번씩 눌러요.',
     },

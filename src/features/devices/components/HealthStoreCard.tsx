@@ -1,11 +1,19 @@
 import Download from 'lucide-react-native/icons/download';
+import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Notice, showErrorToast, SwitchRow } from '../../../components';
+import {
+  Button,
+  Card,
+  Notice,
+  PermissionNotice,
+  showErrorToast,
+  SwitchRow,
+} from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useDependencies } from '../../../platform/dependencies';
 import { useDeviceState, useDeviceSync } from '../hooks/useDeviceSync';
@@ -44,14 +52,12 @@ function HealthStoreNotice({
       );
     case 'denied':
       return (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
+        <PermissionNotice
+          icon={HeartOff}
           title={t('healthStore.deniedTitle')}
           message={t('healthStore.deniedMessage')}
-        >
-          <Button label={t('common:openSettings')} size="small" onPress={openSettings} />
-        </Notice>
+          onOpenSettings={openSettings}
+        />
       );
     case 'empty':
       return (

@@ -19,7 +19,6 @@ const UNITS = {
   bloodPressure: 'mmHg',
   glucose: 'mg/dL',
   totalChol: 'mg/dL',
-  stress: 'score',
 };
 
 export function useComponentText(): ComponentText {
@@ -34,6 +33,9 @@ export function useComponentText(): ComponentText {
     }
     if (type === 'sleep') {
       return format.duration(Math.floor(value));
+    }
+    if (type === 'stress') {
+      return t('breakdown.stressValue', { value: formatValues(type, [value]) });
     }
     const values = diastolic === undefined ? [value] : [value, diastolic];
     return `${formatValues(type, values)} ${formatUnit(UNITS[type])}`;

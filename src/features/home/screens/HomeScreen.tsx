@@ -3,7 +3,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryState, Screen, SectionHeader } from '../../../components';
+import { Button, QueryState, Screen, SectionHeader, SkeletonList } from '../../../components';
 import { useSyncNow } from '../../devices';
 import { TodayMissionsCard } from '../../missions';
 import { SessionCard } from '../../results';
@@ -78,6 +78,7 @@ export function HomeScreen(): ReactElement {
       </QueryState>
       {/* A member at a station needs the code even when Home does not load. */}
       {!query.data && <MemberCodeButton />}
+      {query.isLoading && <SkeletonList rowCount={2} />}
     </Screen>
   );
 }

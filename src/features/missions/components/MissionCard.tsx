@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, ProgressBar, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
+import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMissionProgress } from '../hooks/useMissionTaps';
 import type { Mission } from '../utils/periods';
@@ -28,13 +30,14 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
         action={<MissionAction mission={mission} progress={progress} />}
       >
         <Text variant="headline">{title}</Text>
-        <Text variant="caption" color="muted">
-          {isCurrent ? t('progress', { progress, target }) : periodText}
-          {' · '}
+        <View style={styles.details}>
+          <Text variant="caption" color="muted">
+            {isCurrent ? t('progress', { progress, target }) : periodText}
+          </Text>
           <Text variant="label" color="points">
             {format.points(mission.points)}
           </Text>
-        </Text>
+        </View>
       </MissionLayout>
       {isCurrent && (
         <ProgressBar
@@ -51,3 +54,12 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
 }
 
 export const MissionCard = memo(MissionCardContent);
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

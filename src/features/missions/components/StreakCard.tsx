@@ -72,8 +72,9 @@ const useStyles = createStyles(({ colors }) => ({
   title: { flex: 1 },
   day: { flex: 1, alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
   circle: {
-    width: 32,
-    height: 32,
+    width: '80%',
+    maxWidth: 32,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

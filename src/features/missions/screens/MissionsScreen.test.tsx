@@ -66,7 +66,8 @@ test('a queued glass that the server has already counted is not added again', as
   await addGlass();
   await act(() => invalidateRoots(queryClient, ['missions']));
 
-  expect(await screen.findByText('6 / 8 · 60 P')).toBeOnTheScreen();
+  await screen.findByText('60 P');
+  expect(screen.getByText('6 / 8')).toBeOnTheScreen();
 });
 
 test('a refused glass is taken back with a message', async () => {

@@ -3,7 +3,16 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, Skeleton, SkeletonList, Text } from '../../../components';
+import {
+  Card,
+  EmptyState,
+  QueryState,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  Text,
+} from '../../../components';
 import { radius } from '../../../constants/theme';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 import { useSyncNow } from '../../devices';
@@ -15,7 +24,15 @@ import type { MissionBoard } from '../utils/periods';
 
 const skeleton = (
   <>
-    <Skeleton height={124} radius={radius.card} />
+    <Card>
+      <Skeleton width={140} height={24} />
+      <Row justify="space-around">
+        {Array.from({ length: 7 }, (_, index) => (
+          <Skeleton key={index} width={28} height={28} radius={radius.pill} />
+        ))}
+      </Row>
+      <Skeleton height={14} />
+    </Card>
     <Skeleton width={80} height={20} />
     <SkeletonList rowCount={3} />
   </>

@@ -80,7 +80,7 @@ export function SessionDetailScreen(): ReactElement {
           tone="neutral"
           title={t('detail.missingTitle')}
           message={t('detail.missingMessage')}
-          caption={query.error?.code}
+          errorCode={query.error?.code}
         />
       </Screen>
     );
