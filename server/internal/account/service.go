@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"math"
 	"time"
 
@@ -24,7 +23,7 @@ type Hooks struct {
 	// BeforeDelete runs in the deletion's transaction, with the user locked.
 	BeforeDelete func(tx *gorm.DB, userID uuid.UUID) error
 	// AfterDelete runs after the commit. A job retries what it fails to do.
-	AfterDelete func(ctx context.Context) error
+	AfterDelete func(ctx context.Context)
 }
 
 // Profile is what a member enters about themselves. A nil TimeZone keeps the stored one.
@@ -121,8 +120,6 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	if err != nil {
 		return fmt.Errorf("delete account %s: %w", userID, err)
 	}
-	if err := s.hooks.AfterDelete(ctx); err != nil {
-		slog.WarnContext(ctx, "cleanup after an account deletion is left to its job", "error", err)
-	}
+	s.hooks.AfterDelete(ctx)
 	return nil
 }

@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"jaeda/internal/clock"
 )
 
 // SampleType is the quantity that a sample measures.
@@ -33,7 +35,6 @@ const (
 const (
 	maxSampleDuration = 24 * time.Hour
 	maxSampleAgeDays  = 400
-	maxClockSkew      = 10 * time.Minute
 	maxStepCount      = 100_000
 	minHeartRate      = 25
 	maxHeartRate      = 250
@@ -95,8 +96,8 @@ func validateInterval(interval Interval, now time.Time) error {
 		return fmt.Errorf("duration %s exceeds %s", interval.duration(), maxSampleDuration)
 	case now.Sub(interval.Start) > maxSampleAgeDays*24*time.Hour:
 		return fmt.Errorf("start %s is more than %d days old", interval.Start.Format(time.RFC3339), maxSampleAgeDays)
-	case interval.End.Sub(now) > maxClockSkew:
-		return fmt.Errorf("end %s is more than %s ahead of the server clock", interval.End.Format(time.RFC3339), maxClockSkew)
+	case interval.End.Sub(now) > clock.MaxSkew:
+		return fmt.Errorf("end %s is more than %s ahead of the server clock", interval.End.Format(time.RFC3339), clock.MaxSkew)
 	}
 	return nil
 }

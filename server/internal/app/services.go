@@ -52,7 +52,7 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 		BeforeDelete: func(tx *gorm.DB, userID uuid.UUID) error {
 			return reward.CancelRequestedRedemptions(tx, userID, clock.Now())
 		},
-		AfterDelete: services.Files.RemoveQueuedFiles,
+		AfterDelete: services.Files.TryRemoveQueuedFiles,
 	})
 	return services, nil
 }

@@ -9,6 +9,9 @@ import (
 	_ "time/tzdata" // The container image has no time zone database.
 )
 
+// MaxSkew is how far the time of a phone, band or station may be ahead of the server's.
+const MaxSkew = 10 * time.Minute
+
 // Clock is the source of the current time.
 type Clock interface {
 	Now() time.Time

@@ -11,7 +11,7 @@ import (
 	"jaeda/internal/httpapi"
 )
 
-func TestActivityListsEveryDateAndTellsNoDataFromZeroSteps(t *testing.T) {
+func TestActivityListsEveryDateAndDistinguishesNoDataFromZeroSteps(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	uploadSamples(t, member, newBandSteps("01-12 09:00", "01-12 10:00", 0), newBandSteps("01-13 09:00", "01-13 10:00", 700))

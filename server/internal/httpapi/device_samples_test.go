@@ -23,7 +23,7 @@ func TestBandAndHealthStoreStepsCountOnce(t *testing.T) {
 	assert.Equal(t, map[string]int{"01-13": 5000}, getStepCounts(member))
 }
 
-func TestAnAbsurdStepCountIsRejectedAloneAndCompletesNoMission(t *testing.T) {
+func TestAnOutOfRangeStepCountIsRejectedAloneAndCompletesNoMission(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.CreateMember()

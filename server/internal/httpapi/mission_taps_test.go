@@ -68,7 +68,7 @@ func TestThe21stWaterTapIsRefusedAndLaterSamplesUpload(t *testing.T) {
 	assert.Equal(t, map[string]int{"01-13": 700}, getStepCounts(member))
 }
 
-func TestTheWaterLimitSparesARetryAndAnotherDay(t *testing.T) {
+func TestTheWaterLimitDoesNotApplyToARetryOrAnotherDay(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	var lastTap apitest.JSON

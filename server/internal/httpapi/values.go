@@ -26,3 +26,20 @@ func mapOptional[From, To any](optional *From, convert func(From) To) *To {
 	}
 	return new(convert(*optional))
 }
+
+// mapSlice converts each element. The result is never nil, so it encodes as a JSON array.
+func mapSlice[From, To any](elements []From, convert func(From) To) []To {
+	converted := make([]To, len(elements))
+	for index, element := range elements {
+		converted[index] = convert(element)
+	}
+	return converted
+}
+
+// getValueOrZero returns the value of an optional field, or its type's zero value.
+func getValueOrZero[T any](optional *T) (value T) {
+	if optional != nil {
+		value = *optional
+	}
+	return value
+}

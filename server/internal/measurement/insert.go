@@ -9,11 +9,10 @@ import (
 
 	"jaeda/internal/account"
 	"jaeda/internal/apperror"
+	"jaeda/internal/clock"
 	"jaeda/internal/metric"
 	"jaeda/internal/score"
 )
-
-const maxClockSkew = 10 * time.Minute
 
 // earliestMeasuredAt refuses the dates of devices whose clock was never set. It is the start of
 // 2010 in Korea.
@@ -36,7 +35,7 @@ type newSession struct {
 }
 
 func parseReading(id uuid.UUID, source Source, reading Reading, now time.Time) (newSession, error) {
-	if latest := now.Add(maxClockSkew); reading.MeasuredAt.Before(earliestMeasuredAt) || reading.MeasuredAt.After(latest) {
+	if latest := now.Add(clock.MaxSkew); reading.MeasuredAt.Before(earliestMeasuredAt) || reading.MeasuredAt.After(latest) {
 		return newSession{}, apperror.New(apperror.ValueOutOfRange, "measuredAt is %s; expected %s to %s",
 			reading.MeasuredAt.Format(time.RFC3339), earliestMeasuredAt.Format(time.RFC3339), latest.Format(time.RFC3339),
 		).WithField("measuredAt")

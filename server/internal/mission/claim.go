@@ -26,7 +26,7 @@ func (s *Service) ClaimMission(ctx context.Context, userID, missionID uuid.UUID,
 		if err != nil {
 			return err
 		}
-		today := calendar.DateOf(now.In(user.GetLocation()))
+		today := user.GetLocalDate(now)
 		if _, err := BeginProgressUpdate(tx, user, today); err != nil {
 			return err
 		}

@@ -11,14 +11,14 @@ import (
 	"jaeda/internal/account"
 	"jaeda/internal/apperror"
 	"jaeda/internal/calendar"
+	"jaeda/internal/clock"
 )
 
 // WaterTapLimit is the number of water taps that count on one local date.
 const WaterTapLimit = 20
 
 const (
-	maxTapAge    = 7 * 24 * time.Hour
-	maxClockSkew = 10 * time.Minute
+	maxTapAge = 7 * 24 * time.Hour
 	// tapRetention exceeds a weekly period plus maxTapAge, after which no progress is computed from a tap.
 	tapRetention = 30 * 24 * time.Hour
 )
@@ -105,9 +105,9 @@ func (s *Service) recordOnce(ctx context.Context, userID uuid.UUID, tap Tap, rec
 			return nil
 		}
 		now := s.clock.Now()
-		if tap.TappedAt.Before(now.Add(-maxTapAge)) || tap.TappedAt.After(now.Add(maxClockSkew)) {
+		if tap.TappedAt.Before(now.Add(-maxTapAge)) || tap.TappedAt.After(now.Add(clock.MaxSkew)) {
 			return apperror.New(apperror.ValueOutOfRange, "tappedAt %s is more than %s before or %s after the server clock",
-				tap.TappedAt.Format(time.RFC3339), maxTapAge, maxClockSkew).WithField("tappedAt")
+				tap.TappedAt.Format(time.RFC3339), maxTapAge, clock.MaxSkew).WithField("tappedAt")
 		}
 		update, err := BeginProgressUpdate(tx, user, user.GetLocalDate(now))
 		if err != nil {

@@ -43,7 +43,7 @@ func (l Limit) Consume(db *gorm.DB, now time.Time, subject string) error {
 		return fmt.Errorf("count %s: %w", l.Name, err)
 	}
 	if current.Count > l.MaxCount {
-		return l.NewError(current.ExpiresAt.Sub(now))
+		return l.newError(current.ExpiresAt.Sub(now))
 	}
 	return nil
 }
@@ -57,13 +57,12 @@ func (l Limit) Check(db *gorm.DB, now time.Time, subject string) error {
 		return fmt.Errorf("read the count of %s: %w", l.Name, err)
 	}
 	if current.Count >= l.MaxCount {
-		return l.NewError(current.ExpiresAt.Sub(now))
+		return l.newError(current.ExpiresAt.Sub(now))
 	}
 	return nil
 }
 
-// NewError returns the rate_limited error of this limit.
-func (l Limit) NewError(retryAfter time.Duration) error {
+func (l Limit) newError(retryAfter time.Duration) error {
 	return apperror.New(apperror.RateLimited, "limit %s of %d per %s is reached", l.Name, l.MaxCount, l.Window).
 		WithRetryAfter(retryAfter)
 }

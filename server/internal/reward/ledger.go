@@ -77,8 +77,7 @@ func (s *Service) GetLedger(ctx context.Context, user account.User, request pagi
 		return pagination.Cursor{Time: entry.CreatedAt, ID: entry.ID}
 	})
 
-	location := user.GetLocation()
-	weekStart := calendar.DateOf(s.clock.Now().In(location)).WeekStart().StartIn(location)
+	weekStart := user.GetLocalDate(s.clock.Now()).WeekStart().StartIn(user.GetLocation())
 	err = db.Raw(`SELECT COALESCE(sum(delta), 0) FROM point_entries WHERE user_id = ? AND created_at >= ? AND reason = ?`,
 		user.ID, weekStart, ReasonMission).Row().Scan(&ledger.EarnedThisWeek)
 	if err != nil {

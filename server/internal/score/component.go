@@ -45,6 +45,13 @@ const (
 	minutesPerHour      = 60
 )
 
+// The effects on the body age, in years.
+const (
+	normalEffect    = -1
+	highEffect      = 2
+	stepBonusEffect = -2
+)
+
 // Component is the classified latest value of one component type. It is stored as JSON.
 type Component struct {
 	Type ComponentType `json:"type"`
@@ -73,11 +80,11 @@ func (c Component) Points() int {
 func (c Component) BodyAgeEffect() int {
 	switch {
 	case c.Type == Steps && c.Value >= bonusStepCount:
-		return -1 - 2
+		return normalEffect + stepBonusEffect
 	case c.Band == metric.BandNormal:
-		return -1
+		return normalEffect
 	case c.Band == metric.BandHigh:
-		return 2
+		return highEffect
 	default:
 		return 0
 	}

@@ -13,7 +13,7 @@ import (
 	"jaeda/internal/ratelimit"
 )
 
-// unknownCodeLimit keeps a station, or a thief of its key, from guessing member codes.
+// unknownCodeLimit keeps the holder of a station key from enumerating member codes.
 var unknownCodeLimit = ratelimit.Limit{Name: "station-unknown-codes", MaxCount: 30, Window: time.Minute}
 
 // ErrCredentialInvalid means that a credential identifies no member now. The caller ends its

@@ -66,7 +66,7 @@ func (s *Service) ImportStations(ctx context.Context, rows []ImportRow, options 
 }
 
 func planImport(existing []Station, rows []ImportRow, metrics []metric.Type) (created, updated []Station, unchangedCount int) {
-	// An operator may have registered several kiosks of one venue under the same name.
+	// An operator may have registered several stations at one address under the same name.
 	type identity struct{ name, address string }
 	existingByIdentity := map[identity][]Station{}
 	for _, station := range existing {
