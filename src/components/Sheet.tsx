@@ -14,6 +14,7 @@ import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useSheetQueue } from './useSheetQueue';
 
 interface SheetProps {
   visible: boolean;
@@ -24,7 +25,7 @@ interface SheetProps {
   titleAccessory?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
-  /** Called after the exit animation; iOS cannot present another modal before that. */
+  /** Called after the exit animation. */
   onHidden?: () => void;
   /** Leaves what is behind the sheet undimmed, such as the map pin that it describes. */
   isBackdropClear?: boolean;
@@ -49,13 +50,20 @@ export function Sheet({
   const frame = useSafeAreaFrame();
   const { isOverflowing, measurementProps } = useScrollOverflow();
   const isMotionReduced = useReducedMotion();
+  const { isPresented, setIsOnScreen } = useSheetQueue(visible);
+
+  function handleHidden(): void {
+    setIsOnScreen(false);
+    onHidden?.();
+  }
 
   return (
     <Modal
-      isVisible={visible}
+      isVisible={isPresented}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={() => setIsOnScreen(true)}
+      onModalHide={handleHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       backdropColor={colors.backdrop}
