@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,26 @@ interface PaginatedListProps<Item> extends Pick<
   gap?: number;
 }
 
+/** The list reports its end only once, so a request made during a refresh has to wait for it. */
+function useNextPageRequest(query: ListQuery): () => void {
+  const { hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
+    query;
+  const [isRequested, setIsRequested] = useState(false);
+
+  useEffect(() => {
+    if (isRequested && !isFetching) {
+      setIsRequested(false);
+      fetchNextPage?.();
+    }
+  }, [fetchNextPage, isFetching, isRequested]);
+
+  return () => {
+    if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) {
+      setIsRequested(true);
+    }
+  };
+}
+
 function ListFooter({ query }: { query: ListQuery }): ReactElement | null {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
@@ -61,6 +81,7 @@ export function PaginatedList<Item>({
 }: PaginatedListProps<Item>): ReactElement {
   const bottomClearance = useBottomClearance();
   const refreshProps = usePullToRefresh(query.refetch);
+  const requestNextPage = useNextPageRequest(query);
   // Each cell pads half a gap on both sides, so that columns are a whole gap apart.
   const cellPadding = { paddingHorizontal: gap / 2 };
 
@@ -73,17 +94,11 @@ export function PaginatedList<Item>({
     [gap, renderItem],
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage?.();
-    }
-  }
-
   return (
     <FlashList
       data={items}
       renderItem={renderCell}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       // A new first item must come into view, not push the scroll position down.
       maintainVisibleContentPosition={{ disabled: true }}
