@@ -224,6 +224,26 @@ describe('OfflineQueue', () => {
     expect(observed).toEqual(['response', 1]);
   });
 
+  it('sends the following entries after a kind has failed to process a response', async () => {
+    const failingKind = defineQueueKind({
+      name: 'failing',
+      send: async () => 'response',
+      onSent() {
+        throw new TypeError('response has no field "rejected"');
+      },
+    });
+    const reportError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    failTaps();
+    const queue = openQueue([failingKind, tapKind]);
+
+    queue.enqueue(failingKind, null);
+    queue.enqueue(tapKind, 'a');
+    await queue.flush();
+
+    expect(getSentTapIds()).toEqual(['a']);
+    expect(reportError).toHaveBeenCalledTimes(1);
+  });
+
   it('refuses to store a kind that it could not send after a restart', () => {
     expect(() => openQueue([tapKind]).enqueue(samplesKind, { samples: [] })).toThrow(
       'cannot enqueue kind "samples": it is not listed in queueKinds',

@@ -31,10 +31,10 @@ export class OfflineQueue {
     this.unsubscribeFromConnectivity = onlineManager.subscribe(() => this.flush());
   }
 
-  /** Stores the entry before it returns. */
+  /** Stores the entry before it returns. A closed queue ignores it, as the account's store does. */
   enqueue<Payload>(kind: QueueKind<Payload>, payload: Payload): void {
     if (this.isClosed) {
-      throw new Error(`cannot enqueue kind "${kind.name}": the queue is closed`);
+      return;
     }
     if (!this.findKind(kind.name)) {
       throw new Error(`cannot enqueue kind "${kind.name}": it is not listed in queueKinds`);
@@ -109,9 +109,11 @@ export class OfflineQueue {
     this.failureCount = 0;
     try {
       notify?.();
-    } finally {
-      this.log.remove(entry);
+    } catch (error) {
+      // The server has answered, so a failed callback must stop neither the queue nor its callers.
+      console.error(`callback of queue kind "${entry.kindName}" failed`, error);
     }
+    this.log.remove(entry);
     return true;
   }
 

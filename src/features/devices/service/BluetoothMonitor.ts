@@ -11,11 +11,23 @@ const STATUS_BY_STATE: Record<BluetoothState, BluetoothStatus> = {
   unknown: 'checking',
 };
 
+const STATUS_BY_PERMISSION = {
+  requestable: 'requestable',
+  blocked: 'denied',
+  unavailable: 'unsupported',
+} as const;
+
 /** Keeps `bluetoothStatus` current. It uses the radio only with permission, to cause no prompt. */
 export class BluetoothMonitor {
   private stopWatching: (() => void) | null = null;
+  private isStarted = false;
 
   constructor(private readonly context: SyncContext) {}
+
+  /** Lets a permission check watch the radio. A check that finishes after `stop` does not. */
+  start(): void {
+    this.isStarted = true;
+  }
 
   async checkPermission(): Promise<void> {
     const permission = await this.context.permissions.check('bluetooth');
@@ -32,24 +44,30 @@ export class BluetoothMonitor {
   }
 
   stop(): void {
+    this.isStarted = false;
+    this.unwatchRadio();
+  }
+
+  private watchRadio(): void {
+    const { bluetooth, deviceStore } = this.context;
+    if (this.isStarted) {
+      this.stopWatching ??= bluetooth.watchState(state =>
+        deviceStore.setState({ bluetoothStatus: STATUS_BY_STATE[state] }),
+      );
+    }
+  }
+
+  private unwatchRadio(): void {
     this.stopWatching?.();
     this.stopWatching = null;
   }
 
   private applyPermission(permission: PermissionStatus): void {
-    const { bluetooth, deviceStore } = this.context;
     if (permission === 'granted') {
-      this.stopWatching ??= bluetooth.watchState(state =>
-        deviceStore.setState({ bluetoothStatus: STATUS_BY_STATE[state] }),
-      );
-      return;
+      this.watchRadio();
+    } else {
+      this.unwatchRadio();
+      this.context.deviceStore.setState({ bluetoothStatus: STATUS_BY_PERMISSION[permission] });
     }
-    this.stop();
-    const statuses = {
-      requestable: 'requestable',
-      blocked: 'denied',
-      unavailable: 'unsupported',
-    } as const;
-    deviceStore.setState({ bluetoothStatus: statuses[permission] });
   }
 }

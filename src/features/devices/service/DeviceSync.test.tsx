@@ -224,3 +224,25 @@ it('keeps syncing whatever bytes the band and the scale send', async () => {
     { seed: 4, numRuns: 30 },
   );
 });
+
+describe('sign-out', () => {
+  it('ignores a heart rate that arrives before the band has disconnected', async () => {
+    const standIns = createDeviceStandIns([PAIRED_BAND]);
+    const { account } = await renderWithDeviceSync(standIns);
+    account.close();
+    act(() => standIns.bluetooth.band.sendHeartRate(88));
+    expect(account.queue.log.getEntries()).toEqual([]);
+  });
+
+  it('leaves no Bluetooth listener behind a permission check that finishes later', async () => {
+    const standIns = createDeviceStandIns();
+    const watchState = jest.spyOn(standIns.bluetooth, 'watchState');
+    jest
+      .spyOn(standIns.permissions, 'check')
+      .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 1_000, 'granted')));
+    const { unmount } = await renderWithDeviceSync(standIns);
+    unmount();
+    await advanceTime(2_000);
+    expect(watchState).not.toHaveBeenCalled();
+  });
+});

@@ -30,6 +30,7 @@ export class DeviceSync {
 
   /** Syncs now and every 15 minutes. Returns the function that stops it. */
   startSchedule(): () => void {
+    this.bluetoothMonitor.start();
     this.syncNow();
     this.weighInRecorder.reviewPending();
     const timer = setInterval(() => this.syncNow(), SYNC_INTERVAL_MS);
