@@ -1,15 +1,6 @@
 import { useState } from 'react';
-import { useNow } from '../../../hooks/useNow';
-import { useCurrentUser } from '../../../services/account/useCurrentUser';
-import {
-  getLocalDate,
-  getPeriodRange,
-  shiftDate,
-  type DateRange,
-  type PeriodLength,
-} from '../utils/periods';
-
-const CLOCK_INTERVAL_MS = 60_000;
+import { useToday } from '../../../hooks/useToday';
+import { getPeriodRange, shiftDate, type DateRange, type PeriodLength } from '../utils/periods';
 
 export interface Period extends DateRange {
   length: PeriodLength;
@@ -19,8 +10,7 @@ export interface Period extends DateRange {
 }
 
 export function usePeriod(): Period {
-  const { timeZone } = useCurrentUser();
-  const today = getLocalDate(useNow(CLOCK_INTERVAL_MS), timeZone);
+  const today = useToday();
   const [length, setLength] = useState<PeriodLength>('day');
   // Null follows today across midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);

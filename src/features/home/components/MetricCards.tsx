@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatISO } from 'date-fns/formatISO';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
@@ -10,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useNow } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useToday';
 import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { useLiveHeartRate } from '../../devices';
 import type { HomeSummary } from '../utils/homeSummary';
@@ -72,7 +71,7 @@ function MetricCard({ metric, text }: MetricCardProps): ReactElement {
 
 function StepsCard({ home: { date, stepCount } }: { home: HomeSummary }): ReactElement {
   const format = useFormatters();
-  const today = formatISO(useNow(60_000), { representation: 'date' });
+  const today = useToday();
   // A cached count from an earlier day is not today's.
   const hasCount = stepCount !== null && date >= today;
   return <MetricCard metric="steps" text={hasCount ? format.number(stepCount) : null} />;

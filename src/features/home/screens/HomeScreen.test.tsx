@@ -1,33 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { formatISO } from 'date-fns/formatISO';
 
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { buildScore, buildSession } from '../../../../dev/testing/results';
 import type { Schemas } from '../../../services/api/types';
 import { HomeScreen } from './HomeScreen';
-
-function buildHome(overrides: Partial<Schemas['Home']>): Schemas['Home'] {
-  const date = formatISO(new Date(), { representation: 'date' });
-  return {
-    date,
-    pointsBalance: 0,
-    score: buildScore(),
-    stepCount: null,
-    lastSyncAt: null,
-    missions: {
-      items: [],
-      nextCursor: null,
-      date,
-      dayEndsAt: new Date(Date.now() + 3_600_000).toISOString(),
-      waterTapCount: 0,
-      waterTapLimit: 20,
-      countedTapIds: [],
-      streak: { dayCount: 0, week: [] },
-    },
-    ...overrides,
-  };
-}
+import { buildHome } from '../../../../dev/testing/home';
 
 function renderHome(
   overrides: Partial<Schemas['Home']> = {},
@@ -36,6 +14,8 @@ function renderHome(
   standIns.api.on('GET /home', () => buildHome(overrides));
   return renderWithProviders(<HomeScreen />, { standIns });
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('without data, Home asks to measure or pair a band', async () => {
   await renderHome();
@@ -71,6 +51,16 @@ test('the steps of an earlier day are not shown as today’s', async () => {
   await renderHome({ date: '2025-03-10', stepCount: 7240 });
 
   expect(await screen.findByLabelText('Steps, No data')).toBeOnTheScreen();
+});
+
+test('today’s steps follow the member’s time zone, not the offset of Date', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-10T07:00:00Z') });
+  const standIns = createStandIns();
+  standIns.api.on('GET /home', () => buildHome({ date: '2027-01-09', stepCount: 7240 }));
+
+  await renderWithProviders(<HomeScreen />, { standIns, user: { timeZone: 'Pacific/Honolulu' } });
+
+  expect(await screen.findByLabelText('Steps, 7,240')).toBeOnTheScreen();
 });
 
 test('the header shows the time since the last sync', async () => {
