@@ -9,6 +9,7 @@ import { createStyles } from '../../../hooks/createStyles';
 import { useBottomClearance } from '../../../hooks/useBottomClearance';
 import type { MapViewProps } from '../../../platform/mapView';
 import { ListPanel } from './ListPanel';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 
 const ESTIMATED_FILTER_BAR_HEIGHT = 112;
 /** The panel's header and about two rows. */
@@ -46,6 +47,7 @@ export function MapLayout({
   const bottomClearance = useBottomClearance();
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [filterBarHeight, setFilterBarHeight] = useState(ESTIMATED_FILTER_BAR_HEIGHT);
+  useAndroidBack(isListExpanded, () => onListExpandedChange(false));
 
   const top = filterBarTop + filterBarHeight;
   const bottom = Math.min(bottomClearance + COLLAPSED_CONTENT_HEIGHT, height * MAX_COLLAPSED_RATIO);

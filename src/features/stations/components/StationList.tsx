@@ -9,6 +9,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PositionState } from '../hooks/usePosition';
 import type { Station } from '../service/stationService';
 import { StationRow, StationRowSkeletons } from './StationRow';
+import { useIsServerUnreachable } from '../../../hooks/useIsServerUnreachable';
 
 interface StationListProps {
   query: UseQueryResult<Station[]>;
@@ -28,7 +29,9 @@ export function StationList({
   onSelect,
 }: StationListProps): ReactElement {
   const { t } = useTranslation('stations');
-  const isShowingCache = !useIsOnline() && query.data !== undefined;
+  const isOnline = useIsOnline();
+  const isServerUnreachable = useIsServerUnreachable();
+  const isShowingCache = (!isOnline || isServerUnreachable) && query.data !== undefined;
   const locationFailure = isFiltered ? null : failure;
   return (
     <PaginatedList

@@ -6,6 +6,8 @@ import { StubError } from '../../../../dev/standIns/StubApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import type { Station } from '../service/stationService';
 import { StationsScreen } from './StationsScreen';
+import { BackHandler, Platform } from 'react-native';
+import { invalidateRoots } from '../../../services/query/queryRoots';
 
 jest.useFakeTimers();
 
@@ -49,6 +51,8 @@ function listRowNames(): string[] {
 function getMap() {
   return screen.getByLabelText(/^Station map/);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the list starts with the station nearest to the member', async () => {
   const standIns = createStandInsWith([CITY_HALL, BUSAN]);
@@ -185,4 +189,28 @@ test('3,000 stations mount only the visible rows and markers', async () => {
 
   expect(listRowNames().length).toBeLessThan(30);
   expect(within(getMap()).getAllByRole('button').length).toBeLessThanOrEqual(100);
+});
+
+test('an unreachable server leaves the cached list under a banner', async () => {
+  const { standIns, queryClient } = await renderScreen();
+  standIns.api.on('GET /stations', () => {
+    throw StubError.timeout();
+  });
+
+  await act(() => invalidateRoots(queryClient, ['stations']));
+
+  expect(await screen.findByText('Can’t reach the server. Showing saved data.')).toBeOnTheScreen();
+});
+
+test('Android’s back button collapses the expanded list', async () => {
+  await renderScreen();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent.press(screen.getByRole('button', { name: 'List' }));
+
+  act(() =>
+    addListener.mock.calls.forEach(([, listener]) => listener({ type: 'back', timeStamp: 0 })),
+  );
+
+  expect(screen.getByRole('button', { name: 'List' })).toBeOnTheScreen();
 });
