@@ -74,3 +74,14 @@ export function getErrorCode(error: unknown): ApiErrorCode {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Resolves also for a record that is already gone, as it is on a retry after a lost response. */
+export async function ignoreNotFound(deletion: Promise<void>): Promise<void> {
+  try {
+    await deletion;
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
+}

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { useDependencies } from '../../../platform/dependencies';
-import type { ApiError } from '../../../services/api/ApiError';
+import { ignoreNotFound, type ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
 import { invalidateRoots } from '../../../services/query/queryRoots';
@@ -44,7 +44,7 @@ export function useRemovePasskey(): UseMutationResult<void, ApiError, string> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: id => api.delete('/me/passkeys/{id}', { path: { id } }),
+    mutationFn: id => ignoreNotFound(api.delete('/me/passkeys/{id}', { path: { id } })),
     onSuccess: () => invalidateRoots(queryClient, ['passkeys']),
   });
 }

@@ -1,6 +1,6 @@
 import type { Advertisement } from '../../../platform/bluetooth';
 import type { Account } from '../../../services/account/account';
-import { hasErrorCode } from '../../../services/api/ApiError';
+import { hasErrorCode, ignoreNotFound } from '../../../services/api/ApiError';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import { invalidateRoots } from '../../../services/query/queryRoots';
@@ -61,14 +61,7 @@ export async function pairDevice(
 }
 
 export async function unpairDevice(account: Account, id: string): Promise<void> {
-  try {
-    await account.api.delete('/devices/{id}', { path: { id } });
-  } catch (error) {
-    // Another phone has unpaired it already.
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+  await ignoreNotFound(account.api.delete('/devices/{id}', { path: { id } }));
   await account.queryClient.cancelQueries({ queryKey: DEVICES_QUERY_KEY });
   updateCachedDevices(account, devices => devices.filter(device => device.id !== id));
 }

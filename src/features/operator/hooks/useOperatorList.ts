@@ -3,13 +3,18 @@ import { useEffect, useState } from 'react';
 import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
-import type { Page, PageRequest } from '../service/operatorService';
+import type { PageRequest } from '../service/operatorService';
+import {
+  buildPaginationOptions,
+  flattenPages,
+  type CursorPage,
+} from '../../../services/query/pagination';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
 interface ListOptions<Item> {
   name: string;
-  fetchPage: (api: ApiClient, request: PageRequest) => Promise<Page<Item>>;
+  fetchPage: (api: ApiClient, request: PageRequest) => Promise<CursorPage<Item>>;
   status?: Schemas['RedemptionStatus'];
 }
 
@@ -36,14 +41,10 @@ export function useOperatorList<Item>({
 
   const query = useInfiniteQuery({
     queryKey: ['operator', name, { status, appliedText }],
-    queryFn: ({ pageParam, signal }) =>
-      fetchPage(api, {
-        query: { query: appliedText || undefined, cursor: pageParam, status },
-        signal,
-      }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor ?? undefined,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    ...buildPaginationOptions(({ query: { cursor }, signal }) =>
+      fetchPage(api, { query: { query: appliedText || undefined, cursor, status }, signal }),
+    ),
+    select: flattenPages,
     // Other operators change these lists at any time.
     staleTime: 0,
     meta: { persist: false },

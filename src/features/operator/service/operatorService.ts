@@ -1,16 +1,12 @@
 import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
 import { pickChangedFields } from '../utils/pickChangedFields';
+import type { CursorPage } from '../../../services/query/pagination';
 
 export type OperatorStation = Schemas['OperatorStation'];
 export type OperatorMission = Schemas['OperatorMission'];
 export type Gift = Schemas['Gift'];
 export type OperatorRedemption = Schemas['OperatorRedemption'];
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 export interface PageRequest {
   query: { query?: string; cursor?: string; status?: Schemas['RedemptionStatus'] };
@@ -21,15 +17,15 @@ export interface PageRequest {
 export type GiftInput = Schemas['NewGift'];
 
 export const pageFetchers = {
-  stations: (api: ApiClient, request: PageRequest): Promise<Page<OperatorStation>> =>
+  stations: (api: ApiClient, request: PageRequest): Promise<CursorPage<OperatorStation>> =>
     api.get('/operator/stations', request),
-  missions: (api: ApiClient, request: PageRequest): Promise<Page<OperatorMission>> =>
+  missions: (api: ApiClient, request: PageRequest): Promise<CursorPage<OperatorMission>> =>
     api.get('/operator/missions', request),
-  gifts: (api: ApiClient, request: PageRequest): Promise<Page<Gift>> =>
+  gifts: (api: ApiClient, request: PageRequest): Promise<CursorPage<Gift>> =>
     api.get('/operator/gifts', request),
-  redemptions: (api: ApiClient, request: PageRequest): Promise<Page<OperatorRedemption>> =>
+  redemptions: (api: ApiClient, request: PageRequest): Promise<CursorPage<OperatorRedemption>> =>
     api.get('/operator/redemptions', request),
-  auditLog: (api: ApiClient, request: PageRequest): Promise<Page<Schemas['AuditEntry']>> =>
+  auditLog: (api: ApiClient, request: PageRequest): Promise<CursorPage<Schemas['AuditEntry']>> =>
     api.get('/operator/audit-log', request),
 };
 

@@ -5,6 +5,8 @@ import { StubError } from '../../../../dev/standIns/StubApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { ExportSheet } from './ExportSheet';
 
+jest.useFakeTimers();
+
 test('a failed export opens nothing and keeps the sheet open', async () => {
   const standIns = createStandIns();
   standIns.api.on('POST /exports', () => {

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../../../services/api/ApiError';
+import { ignoreNotFound } from '../../../services/api/ApiError';
 import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
 
@@ -14,15 +14,8 @@ export function createReport(api: ApiClient, months: Schemas['MonthCount']): Pro
   return api.post('/reports', { body: { months } });
 }
 
-/** Resolves for a report that is already gone, as it is on a retry after a lost response. */
-export async function revokeReport(api: ApiClient, id: string): Promise<void> {
-  try {
-    await api.delete('/reports/{id}', { path: { id } });
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+export function revokeReport(api: ApiClient, id: string): Promise<void> {
+  return ignoreNotFound(api.delete('/reports/{id}', { path: { id } }));
 }
 
 export function hasExpired(report: Report, now: Date): boolean {

@@ -23,6 +23,7 @@ import {
   fetchTrends,
 } from '../service/resultsService';
 import type { ReadingKind } from '../utils/readings';
+import { buildPaginationOptions, flattenPages } from '../../../services/query/pagination';
 
 type Session = Schemas['MeasurementSession'];
 type SessionPages = InfiniteData<Schemas['MeasurementSessionList']>;
@@ -41,15 +42,9 @@ export function useSessionList(): UseInfiniteQueryResult<Session[]> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: LIST_KEY,
-    queryFn: ({ pageParam, signal }) => fetchSessionPage(api, pageParam ?? undefined, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...buildPaginationOptions(request => fetchSessionPage(api, request)),
     select: flattenPages,
   });
-}
-
-function flattenPages({ pages }: Pick<SessionPages, 'pages'>): Session[] {
-  return pages.flatMap(page => page.items);
 }
 
 /** Shows the list's copy until the detail arrives, so that a listed session also opens offline. */
@@ -59,10 +54,10 @@ export function useSession(id: string): UseQueryResult<Session> {
   return useQuery<Session>({
     queryKey: [...DETAIL_KEY, id],
     queryFn: ({ signal }) => fetchSession(api, id, signal),
-    placeholderData: () => {
-      const list = queryClient.getQueryData<SessionPages>(LIST_KEY);
-      return list && flattenPages(list).find(session => session.id === id);
-    },
+    placeholderData: () =>
+      flattenPages(queryClient.getQueryData<SessionPages>(LIST_KEY)).find(
+        session => session.id === id,
+      ),
   });
 }
 

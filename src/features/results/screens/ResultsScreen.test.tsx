@@ -63,3 +63,9 @@ test('a timeout shows its code and a retry that loads the list', async () => {
 
   expect(await screen.findByText('Blood pressure 150/95 · High')).toBeOnTheScreen();
 });
+
+test('a list of 2,000 results mounts only the visible cards', async () => {
+  await renderResults(Array.from({ length: 2000 }, (_, index) => buildSession({ id: `${index}` })));
+
+  expect((await screen.findAllByTestId('session-card')).length).toBeLessThan(40);
+});

@@ -7,6 +7,8 @@ import { buildSession } from '../../../../dev/testing/results';
 import type { Schemas } from '../../../services/api/types';
 import { SessionDetailScreen } from './SessionDetailScreen';
 
+jest.useFakeTimers();
+
 const FILE = {
   id: 'file-1',
   name: 'report.pdf',

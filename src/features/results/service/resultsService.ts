@@ -1,16 +1,16 @@
 import type { ApiClient } from '../../../services/api/client';
-import { hasErrorCode } from '../../../services/api/ApiError';
+import { ignoreNotFound } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import { listMeasurementTypes, type ReadingKind } from '../utils/readings';
+import type { CursorRequest } from '../../../services/query/pagination';
 
 const PAGE_SIZE = 20;
 
 export function fetchSessionPage(
   api: ApiClient,
-  cursor: string | undefined,
-  signal: AbortSignal,
+  { query, signal }: CursorRequest,
 ): Promise<Schemas['MeasurementSessionList']> {
-  return api.get('/measurement-sessions', { query: { cursor, limit: PAGE_SIZE }, signal });
+  return api.get('/measurement-sessions', { query: { ...query, limit: PAGE_SIZE }, signal });
 }
 
 export function fetchSession(
@@ -28,15 +28,8 @@ export function createSession(
   return api.post('/measurement-sessions', { body });
 }
 
-/** Resolves for a session that is already gone, as it is on a retry after a lost response. */
-export async function deleteSession(api: ApiClient, id: string): Promise<void> {
-  try {
-    await api.delete('/measurement-sessions/{id}', { path: { id } });
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+export function deleteSession(api: ApiClient, id: string): Promise<void> {
+  return ignoreNotFound(api.delete('/measurement-sessions/{id}', { path: { id } }));
 }
 
 /** Resolves to one trend per measurement type of `kind`. */

@@ -18,6 +18,7 @@ import {
   REDEMPTIONS_KEY,
   storeRedemption,
 } from '../service/rewardQueries';
+import { flattenPages } from '../../../services/query/pagination';
 
 type Redemption = Schemas['Redemption'];
 
@@ -29,10 +30,9 @@ export function useRedemption(id: string): UseQueryResult<Redemption> {
     queryKey: buildRedemptionKey(id),
     queryFn: ({ signal }) => api.get('/redemptions/{id}', { path: { id }, signal }),
     placeholderData: () =>
-      queryClient
-        .getQueryData<InfiniteData<Schemas['RedemptionList']>>(REDEMPTIONS_KEY)
-        ?.pages.flatMap(page => page.items)
-        .find(redemption => redemption.id === id),
+      flattenPages(
+        queryClient.getQueryData<InfiniteData<Schemas['RedemptionList']>>(REDEMPTIONS_KEY),
+      ).find(redemption => redemption.id === id),
   });
 }
 

@@ -24,6 +24,7 @@ import { RedeemSheet } from '../components/RedeemSheet';
 import { PointEntryRow, RedemptionRow } from '../components/RewardRows';
 import { RewardsEmptyState } from '../components/RewardsEmptyState';
 import { useGifts, usePointEntries, useRedemptions } from '../hooks/useRewardLists';
+import { flattenPages } from '../../../services/query/pagination';
 
 type Gift = Schemas['Gift'];
 type RewardItem = Gift | Schemas['Redemption'] | Schemas['PointEntry'];
@@ -51,9 +52,9 @@ export function RewardsScreen(): ReactElement {
   const queries = { gifts: useGifts(), redemptions: useRedemptions(), history: usePointEntries() };
   const query = queries[tab];
   // The refreshed gift carries the new price after `gift_cost_changed`.
-  const refreshedGift = queries.gifts.data?.pages
-    .flatMap(page => page.items)
-    .find(gift => gift.id === selection?.gift.id);
+  const refreshedGift = flattenPages(queries.gifts.data).find(
+    gift => gift.id === selection?.gift.id,
+  );
 
   function renderItem({ item }: { item: RewardItem }): ReactElement {
     if ('delta' in item) {
@@ -73,7 +74,7 @@ export function RewardsScreen(): ReactElement {
           ...query,
           refetch: () => Promise.all([query.refetch(), invalidateRoots(queryClient, ['me'])]),
         }}
-        items={query.data?.pages.flatMap((page): RewardItem[] => page.items) ?? []}
+        items={flattenPages<RewardItem>(query.data)}
         renderItem={renderItem}
         keyExtractor={item => item.id}
         getItemType={() => tab}

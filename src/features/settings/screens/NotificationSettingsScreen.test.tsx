@@ -6,6 +6,8 @@ import { useEventNotifications } from '../hooks/useEventNotifications';
 import { useReminders } from '../hooks/useReminders';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
+jest.useFakeTimers();
+
 let standIns: StandIns;
 
 function ScreenWithBackgroundTasks() {

@@ -6,6 +6,8 @@ import { buildUser } from '../../../../dev/testing/users';
 import { defineQueueKind } from '../../../services/queue/queueKind';
 import { SettingsScreen } from './SettingsScreen';
 
+jest.useFakeTimers();
+
 const tapKind = defineQueueKind({ name: 'tap', send: async (_api, id: string) => id });
 const buildRedemption = (status: string, en: string) => ({ status, giftName: { ko: '선물', en } });
 
