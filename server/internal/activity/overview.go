@@ -45,7 +45,7 @@ LEFT JOIN LATERAL (
 
 // GetOverview returns today's steps and the latest heart rate, sleep and sync, with one statement.
 func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
-	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
+	today := user.GetLocalDate(s.clock.Now())
 	var overview Overview
 	err := s.db.WithContext(ctx).
 		Raw(overviewQuery, user.ID, today, today-overviewDays).

@@ -43,22 +43,22 @@ func (h *Handler) ClaimMission(ctx context.Context, request ClaimMissionRequestO
 }
 
 func (h *Handler) getMissionList(ctx context.Context) (MissionList, error) {
-	board, err := h.Missions.GetBoard(ctx, getUser(ctx))
+	overview, err := h.Missions.GetOverview(ctx, getUser(ctx))
 	if err != nil {
 		return MissionList{}, err
 	}
 	return MissionList{
-		Items:         mapSlice(board.Items, toMissionProgress),
-		Date:          toDate(board.Date),
-		DayEndsAt:     board.DayEndsAt,
-		WaterTapCount: board.WaterTapCount,
+		Items:         mapSlice(overview.Items, toMissionProgress),
+		Date:          toDate(overview.Date),
+		DayEndsAt:     overview.DayEndsAt,
+		WaterTapCount: overview.WaterTapCount,
 		WaterTapLimit: mission.WaterTapLimit,
-		CountedTapIds: append([]uuid.UUID{}, board.TapIDs...),
-		Streak:        Streak{DayCount: board.Streak.DayCount, Week: mapSlice(board.Streak.Week, toStreakDay)},
+		CountedTapIds: append([]uuid.UUID{}, overview.TapIDs...),
+		Streak:        Streak{DayCount: overview.Streak.DayCount, Week: mapSlice(overview.Streak.Week, toStreakDay)},
 	}, nil
 }
 
-func toMissionProgress(item mission.BoardItem) MissionProgress {
+func toMissionProgress(item mission.OverviewItem) MissionProgress {
 	return MissionProgress{
 		ID:           item.MissionID,
 		Title:        LocalizedText{Ko: item.TitleKo, En: item.TitleEn},

@@ -30,7 +30,7 @@ type ProgressUpdate struct {
 // counts exactly those that were stored when it took effect.
 func BeginProgressUpdate(tx *gorm.DB, user account.User, today calendar.Date) (ProgressUpdate, error) {
 	update := ProgressUpdate{tx: tx, user: user}
-	// boardQuery has the same condition. The extra day covers every time zone.
+	// overviewQuery has the same condition. The extra day covers every time zone.
 	err := tx.Where("active OR effective_at >= ?::date - 1", findOldestClaimableStart(today)).Find(&update.missions).Error
 	if err != nil {
 		return ProgressUpdate{}, fmt.Errorf("list claimable missions: %w", err)

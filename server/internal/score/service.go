@@ -49,7 +49,7 @@ func (s *Service) GetScore(ctx context.Context, user account.User) (Score, error
 // local date or for another age, is recomputed and stored.
 func (s *Service) ResolveRecord(ctx context.Context, user account.User, record Record) (Score, error) {
 	now := s.clock.Now()
-	if record.LocalDate == calendar.DateOf(now.In(user.GetLocation())) && record.RealAge == user.GetAge(now) {
+	if record.LocalDate == user.GetLocalDate(now) && record.RealAge == user.GetAge(now) {
 		return ComputeScore(record.Components, record.RealAge), nil
 	}
 	var result Score
@@ -85,7 +85,7 @@ const upsertScoreSQL = `
 
 // Recompute stores the member's score in tx, which holds the member's lock.
 func Recompute(tx *gorm.DB, user account.User, now time.Time) (Score, error) {
-	today := calendar.DateOf(now.In(user.GetLocation()))
+	today := user.GetLocalDate(now)
 	var current inputs
 	err := tx.Raw(selectInputsSQL, map[string]any{
 		"user_id": user.ID, "today": today, "first_date": today - averagedDayCount,

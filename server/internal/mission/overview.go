@@ -16,20 +16,20 @@ import (
 	"jaeda/internal/calendar"
 )
 
-// Board is a member's missions on one local date.
-type Board struct {
+// Overview is a member's missions on one local date.
+type Overview struct {
 	Date      calendar.Date
 	DayEndsAt time.Time
 	// Items holds the current period of each active mission, then other periods that can be claimed.
-	Items         []BoardItem
+	Items         []OverviewItem
 	WaterTapCount int
 	// TapIDs identifies the water taps and check-ins of Date.
 	TapIDs []uuid.UUID
 	Streak StreakSummary
 }
 
-// BoardItem is a member's progress in one period of one mission.
-type BoardItem struct {
+// OverviewItem is a member's progress in one period of one mission.
+type OverviewItem struct {
 	MissionID    uuid.UUID     `json:"id"`
 	TitleKo      string        `json:"title_ko"`
 	TitleEn      string        `json:"title_en"`
@@ -44,17 +44,17 @@ type BoardItem struct {
 	IsCurrent    bool          `json:"-"`
 }
 
-// boardRows is the result of boardQuery.
-type boardRows struct {
-	Items           []BoardItem `json:"items"`
-	WaterTapIDs     []uuid.UUID `json:"water_tap_ids"`
-	CheckInIDs      []uuid.UUID `json:"check_in_ids"`
-	Streaks         []streak    `json:"streaks"`
-	HasNewRevisions bool        `json:"has_new_revisions"`
+// overviewRows is the result of overviewQuery.
+type overviewRows struct {
+	Items           []OverviewItem `json:"items"`
+	WaterTapIDs     []uuid.UUID    `json:"water_tap_ids"`
+	CheckInIDs      []uuid.UUID    `json:"check_in_ids"`
+	Streaks         []streak       `json:"streaks"`
+	HasNewRevisions bool           `json:"has_new_revisions"`
 }
 
-// boardQuery is one statement because Home includes it; each part is bounded by dates.
-const boardQuery = `
+// overviewQuery is one statement because Home includes it; each part is bounded by dates.
+const overviewQuery = `
 SELECT json_build_object(
 	'items', (SELECT json_agg(item) FROM (
 		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period,
@@ -87,11 +87,11 @@ LATERAL (
 	FROM mission_taps WHERE user_id = input.user_id AND local_date = input.today
 ) AS taps`
 
-// GetBoard returns the member's missions. It takes one statement, except on the member's first
+// GetOverview returns the member's missions. It takes one statement, except on the member's first
 // request after a change of the catalog.
-func (s *Service) GetBoard(ctx context.Context, user account.User) (Board, error) {
-	today := calendar.DateOf(s.clock.Now().In(user.GetLocation()))
-	rows, err := loadBoardRows(s.db.WithContext(ctx), user.ID, today)
+func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
+	today := user.GetLocalDate(s.clock.Now())
+	rows, err := loadOverviewRows(s.db.WithContext(ctx), user.ID, today)
 	if err == nil && rows.HasNewRevisions {
 		err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			if _, err := account.LockUser(tx, user.ID); err != nil {
@@ -100,31 +100,31 @@ func (s *Service) GetBoard(ctx context.Context, user account.User) (Board, error
 			if _, err := BeginProgressUpdate(tx, user, today); err != nil {
 				return err
 			}
-			rows, err = loadBoardRows(tx, user.ID, today)
+			rows, err = loadOverviewRows(tx, user.ID, today)
 			return err
 		})
 	}
 	if err != nil {
-		return Board{}, err
+		return Overview{}, err
 	}
-	return rows.buildBoard(today, user.GetLocation()), nil
+	return rows.buildOverview(today, user.GetLocation()), nil
 }
 
-func loadBoardRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (boardRows, error) {
+func loadOverviewRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (overviewRows, error) {
 	var document []byte
-	err := db.Raw(boardQuery, userID, today, today.WeekStart(), findOldestClaimableStart(today)).Row().Scan(&document)
+	err := db.Raw(overviewQuery, userID, today, today.WeekStart(), findOldestClaimableStart(today)).Row().Scan(&document)
 	if err != nil {
-		return boardRows{}, fmt.Errorf("load missions: %w", err)
+		return overviewRows{}, fmt.Errorf("load missions: %w", err)
 	}
-	var rows boardRows
+	var rows overviewRows
 	if err := json.Unmarshal(document, &rows); err != nil {
-		return boardRows{}, fmt.Errorf("decode missions: %w", err)
+		return overviewRows{}, fmt.Errorf("decode missions: %w", err)
 	}
 	return rows, nil
 }
 
-func (r boardRows) buildBoard(today calendar.Date, location *time.Location) Board {
-	var current, claimable []BoardItem
+func (r overviewRows) buildOverview(today calendar.Date, location *time.Location) Overview {
+	var current, claimable []OverviewItem
 	for _, item := range r.Items {
 		item.PeriodEndsAt = item.Period.FindEnd(item.PeriodStart, location).UTC()
 		item.IsCurrent = item.PeriodStart == item.Period.FindStart(today)
@@ -136,7 +136,7 @@ func (r boardRows) buildBoard(today calendar.Date, location *time.Location) Boar
 	}
 	slices.SortFunc(current, compareItems)
 	slices.SortFunc(claimable, compareItems)
-	return Board{
+	return Overview{
 		Date:          today,
 		DayEndsAt:     PeriodDaily.FindEnd(today, location).UTC(),
 		Items:         slices.Concat(current, claimable),
@@ -147,7 +147,7 @@ func (r boardRows) buildBoard(today calendar.Date, location *time.Location) Boar
 }
 
 // compareItems orders daily before weekly, then newest period first, then by creation, which ids follow.
-func compareItems(a, b BoardItem) int {
+func compareItems(a, b OverviewItem) int {
 	return cmp.Or(
 		cmp.Compare(a.Period.countDays(), b.Period.countDays()),
 		cmp.Compare(b.PeriodStart, a.PeriodStart),
