@@ -7,6 +7,7 @@ import { testScenarios } from './support/testScenarios';
 const MAX_FULL_HEIGHT = 4_000;
 // A resize reaches `onLayout` one frame late, and virtualized lists measure in a further pass.
 const LAYOUT_DURATION_MS = 200;
+const PANEL_DURATION_MS = 400;
 const SMALL_PHONE = { width: 320, height: 568 };
 const LARGE_PHONE = { width: 430, height: 932 };
 
@@ -19,7 +20,7 @@ function measureOverflow(page: Page): Promise<number> {
       .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
       .filter(element => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
       .map(element => element.scrollHeight - element.clientHeight);
-    return Math.max(0, ...overflows);
+    return Math.max(document.documentElement.scrollHeight - innerHeight, ...overflows);
   });
 }
 
@@ -61,5 +62,7 @@ testScenarios(async (page, name) => {
   // A phone of this size has no notch or home indicator.
   await page.evaluate(() => document.documentElement.classList.remove('system-bars'));
   await resizePage(page, SMALL_PHONE);
+  // The station list's panel slides to its new position.
+  await page.waitForTimeout(PANEL_DURATION_MS);
   await captureWithOverflow(page, `${basePath}-320`);
 });

@@ -31,6 +31,12 @@ export const scenarios = defineScenarios({
     await app.navigate('Activity');
     await page.getByText(app.t('activity:empty.action')).waitFor();
   },
+  'offline-without-cache': async ({ app, page, member }) => {
+    await app.open(member);
+    await app.setOnline(false);
+    await app.navigate('Activity');
+    await page.getByText(app.t('common:offline.title')).last().waitFor();
+  },
   loading: async ({ app, page, member }) => {
     await page.route('**/activity?*', () => {});
     await app.open(member);

@@ -38,6 +38,12 @@ export const scenarios = defineScenarios({
     await openFullHome(context);
     await context.app.setOnline(false);
   },
+  'offline-without-cache': async ({ app, page, member }) => {
+    await stallRequests(page, '**/api/home');
+    await app.open(member);
+    await app.setOnline(false);
+    await page.getByText(app.t('common:offline.title')).waitFor();
+  },
   loading: async ({ app, page, member }) => {
     await stallRequests(page, '**/api/home');
     await app.open(member);

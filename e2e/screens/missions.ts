@@ -1,3 +1,4 @@
+import { CELEBRATION_DURATION_MS } from '../../src/features/missions/store/celebrationStore';
 import { STRETCH_MISSION, tapWater, WATER_MISSION } from '../support/missions';
 import { failRequests, stallRequests, subtractDays, uploadActivity } from '../support/results';
 import { defineScenarios, type ScenarioContext } from '../support/scenarios';
@@ -24,9 +25,29 @@ async function openActiveMissions(context: ScenarioContext, glassCount: number):
   await page.getByTestId('streak-card').waitFor();
 }
 
+/** Drops the timer that ends the celebration. Pausing `page.clock` would also stop axe. */
+async function suppressCelebrationTimer({ page }: ScenarioContext): Promise<void> {
+  await page.evaluate(duration => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (target, self, args) => (args[1] === duration ? 0 : Reflect.apply(target, self, args)),
+    });
+  }, CELEBRATION_DURATION_MS);
+}
+
 export const scenarios = defineScenarios({
   active: context => openActiveMissions(context, 5),
   'water-completed': context => openActiveMissions(context, 8),
+  claiming: async context => {
+    await openActiveMissions(context, 5);
+    await stallRequests(context.page, '**/api/missions/*/claims');
+    await context.page.getByTestId('mission-steps').getByRole('button').click();
+  },
+  celebration: async context => {
+    await openActiveMissions(context, 5);
+    await suppressCelebrationTimer(context);
+    await context.page.getByTestId('mission-steps').getByRole('button').click();
+    await context.page.getByTestId('claim-celebration').waitFor();
+  },
   claimed: async context => {
     await openActiveMissions(context, 5);
     await context.page.getByTestId('mission-steps').getByRole('button').click();
@@ -40,6 +61,13 @@ export const scenarios = defineScenarios({
       .getByTestId('mission-water')
       .getByRole('button', { name: context.app.t('missions:addGlass') })
       .click({ clickCount: 2 });
+  },
+  'offline-without-cache': async context => {
+    const { app, page } = context;
+    await stallRequests(page, '**/api/{home,missions}');
+    await openMissions(context);
+    await app.setOnline(false);
+    await page.getByTestId('missions-screen').getByText(app.t('common:offline.title')).waitFor();
   },
   empty: async context => {
     await openMissions(context);

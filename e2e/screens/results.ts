@@ -108,12 +108,24 @@ export const scenarios = defineScenarios({
     await openDetail(context, await saveSession(context.member, READINGS.high));
     await context.page.getByLabel(context.app.t('results:delete.action')).click();
   },
+  'detail-loading': async ({ app, page, member }) => {
+    await stallRequests(page, '**/api/measurement-sessions/*');
+    await app.open(member);
+    await app.navigate('SessionDetail', { sessionId: crypto.randomUUID() });
+  },
   'detail-deleted': async ({ app, page, member }) => {
     await app.open(member);
     await app.navigate('SessionDetail', { sessionId: crypto.randomUUID() });
     await page.getByText('not_found').waitFor();
   },
   'manual-entry': openManualEntry,
+  'manual-entry-submitting': async context => {
+    const { app, page } = context;
+    await openManualEntry(context);
+    await stallRequests(page, '**/api/measurement-sessions');
+    await page.getByLabel(app.t('common:metrics.glucose')).fill('94');
+    await page.getByRole('button', { name: app.t('common:save') }).click();
+  },
   'manual-entry-errors': async context => {
     const { app, page } = context;
     await openManualEntry(context);

@@ -62,6 +62,14 @@ async function openRedemption(
 export const scenarios = defineScenarios({
   gifts: context => openCatalog(context),
   redeem: context => openCatalog(context, 0),
+  'redeem-submitting': async context => {
+    const { app, page } = context;
+    await openCatalog(context, 0);
+    await stallRequests(page, '**/api/redemptions');
+    await page
+      .getByRole('button', { name: app.t('rewards:redeem.confirm', { points: '1,500 P' }) })
+      .click();
+  },
   'redeem-insufficient': context => openCatalog(context, 2),
   redemptions: async context => {
     await createRedemptions(context);
@@ -76,6 +84,12 @@ export const scenarios = defineScenarios({
   'history-empty': async context => {
     await openRewards(context, 'history');
     await context.page.getByText(context.app.t('rewards:empty.history.title')).waitFor();
+  },
+  'offline-without-cache': async ({ app, page, member }) => {
+    await app.open(member);
+    await app.setOnline(false);
+    await app.navigate('Rewards');
+    await page.getByText(app.t('common:offline.title')).last().waitFor();
   },
   loading: async context => {
     await stallRequests(context.page, '**/api/gifts');

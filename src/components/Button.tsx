@@ -8,7 +8,8 @@ import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
 import { getTextColor, Text, type TextColor } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'destructive' | 'plain';
+/** `surface` replaces `neutral` on a tinted card. */
+type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'surface' | 'destructive' | 'plain';
 
 export interface ButtonProps {
   label: string;
@@ -30,14 +31,6 @@ function getButtonColors(
   variant: ButtonVariant,
   isDisabled: boolean,
 ): { backgroundColor: string; color: TextColor } {
-  if (variant === 'plain') {
-    return { backgroundColor: 'transparent', color: isDisabled ? 'muted' : 'primary' };
-  }
-  if (isDisabled) {
-    // A disabled button must not look heavier than the enabled neutral one beside it.
-    const isFilled = variant === 'primary' || variant === 'destructive';
-    return { backgroundColor: isFilled ? colors.border : `${colors.fill}80`, color: 'muted' };
-  }
   switch (variant) {
     case 'primary':
       return { backgroundColor: colors.primary, color: 'onPrimary' };
@@ -45,6 +38,11 @@ function getButtonColors(
       return { backgroundColor: tones.primary.tint, color: 'primary' };
     case 'neutral':
       return { backgroundColor: colors.fill, color: 'text' };
+    case 'surface':
+      return { backgroundColor: colors.card, color: 'text' };
+    case 'plain':
+      // A disabled plain button may carry a countdown, so it stays legible.
+      return { backgroundColor: 'transparent', color: isDisabled ? 'muted' : 'primary' };
     case 'destructive':
       return { backgroundColor: tones.danger.text, color: 'onPrimary' };
   }
@@ -66,6 +64,7 @@ export function Button({
   const theme = useTheme();
   const handleSinglePress = useSinglePress(onPress);
   const { backgroundColor, color } = getButtonColors(theme, variant, disabled && !loading);
+  const isDimmed = disabled && !loading && variant !== 'plain';
   const isLarge = size === 'large';
 
   return (
@@ -75,7 +74,7 @@ export function Button({
       aria-busy={loading}
       aria-label={accessibilityLabel ?? label}
       pressedScale={isLarge ? 0.98 : 0.96}
-      style={[styles.button, styles[size], { backgroundColor }, style]}
+      style={[styles.button, styles[size], { backgroundColor }, isDimmed && styles.dimmed, style]}
       testID={testID}
     >
       <View style={[styles.content, loading && styles.hidden]}>
@@ -116,5 +115,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   label: { flexShrink: 1 },
+  dimmed: { opacity: 0.4 },
   hidden: { opacity: 0 },
 });

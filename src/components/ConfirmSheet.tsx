@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Tone } from '../constants/theme';
 import { Button } from './Button';
 import { InlineError } from './ErrorState';
 import type { IconComponent } from './Icon';
@@ -17,6 +18,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   destructive?: boolean;
   icon?: IconComponent;
+  iconTone?: Tone;
   loading?: boolean;
   confirmDisabled?: boolean;
   error?: unknown;
@@ -36,6 +38,7 @@ export function ConfirmSheet({
   cancelLabel,
   destructive = false,
   icon,
+  iconTone = destructive ? 'danger' : 'primary',
   loading = false,
   confirmDisabled = false,
   error,
@@ -79,7 +82,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size="large" />}
+      {icon && <IconTile icon={icon} tone={iconTone} size="large" />}
       <Text role="heading" variant="value">
         {title}
       </Text>

@@ -107,6 +107,7 @@ export function PaginatedList<Item>({
       keyboardDismissMode="on-drag"
       tabIndex={0}
       contentContainerStyle={{
+        flexGrow: items.length === 0 ? 1 : 0,
         paddingHorizontal: spacing.lg - gap / 2,
         paddingBottom: bottomClearance,
       }}
@@ -114,7 +115,7 @@ export function PaginatedList<Item>({
         header ? <View style={[styles.stack, styles.header, cellPadding]}>{header}</View> : null
       }
       ListEmptyComponent={
-        <View style={cellPadding}>
+        <View style={[styles.cell, cellPadding]}>
           <QueryState query={query} skeleton={skeleton}>
             {() => empty}
           </QueryState>

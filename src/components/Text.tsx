@@ -3,8 +3,8 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 
 import { typography, type Theme, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
-import { joinKoreanPhrases } from '../utils/joinKoreanPhrases';
 import { joinHangulSyllables } from '../utils/joinHangulSyllables';
+import { joinKoreanPhrases } from '../utils/joinKoreanPhrases';
 
 export type TextVariant = keyof typeof typography;
 

@@ -43,6 +43,12 @@ export function ChartFrame({
   const [selection, setSelection] = useState<{ index: number; target: ChartTarget } | null>(null);
   const [touchTargets, setTouchTargets] = useState<readonly ChartTarget[]>([]);
 
+  function updateWidth(newWidth: number) {
+    setWidth(newWidth);
+    // A target's position holds only for the width that it was built for.
+    setSelection(null);
+  }
+
   function selectNearest(targets: readonly ChartTarget[], event: GestureResponderEvent) {
     const index = findNearestIndex(
       targets.map(target => target.x),
@@ -70,7 +76,7 @@ export function ChartFrame({
       accessible
       role="img"
       aria-label={summary}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={event => updateWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={startTouch}
       onResponderMove={event => selectNearest(touchTargets, event)}

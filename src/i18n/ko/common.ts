@@ -25,7 +25,7 @@ export const common: Translation<typeof en> = {
   errorCode: '오류 코드:',
   loadFailed: '불러오지 못했어요',
   offline: {
-    unreachable: '서버에 연결할 수 없어 저장된 내용을 보여 드려요.',
+    unreachable: '서버에 연결할 수 없어 저장된 정보를 보여 드려요.',
     banner: '오프라인이에요. 저장된 정보를 보여 드려요.',
     title: '인터넷에 연결되어 있지 않아요',
     message: '다시 연결되면 바로 불러올게요.',

@@ -14,7 +14,7 @@ export const errors: Translation<typeof en> = {
   passkey_failed: '패스키를 사용하지 못했어요. 화면 잠금 설정을 확인하고 다시 시도해 주세요.',
   station_key_invalid: '측정소 키가 올바르지 않아요.',
   code_invalid: '회원 코드가 맞지 않거나 만료되었어요.',
-  disclaimer_required: '먼저 의료 고지에 동의해 주세요.',
+  disclaimer_required: '먼저 의료 안내에 동의해 주세요.',
   profile_required: '먼저 프로필을 입력해 주세요.',
   operator_required: '운영자만 할 수 있어요.',
   station_inactive: '운영하지 않는 측정소예요.',

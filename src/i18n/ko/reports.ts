@@ -27,7 +27,7 @@ export const reports: Translation<typeof en> = {
   activeLinks: '공유 중인 링크',
   expiresAt: '{{time}}까지 열 수 있어요',
   link: {
-    instruction: '의사에게 휴대폰 카메라로 찍어 달라고 해 주세요.',
+    instruction: '의사에게 이 QR 코드를 보여 주세요.',
     qrLabel: '리포트 링크 QR 코드',
     offline: '오프라인이어도 이 코드는 찍을 수 있어요.',
     share: '링크 공유하기',
@@ -51,7 +51,7 @@ export const reports: Translation<typeof en> = {
   export: {
     title: '내 데이터 내보내기',
     message: '브라우저에서 파일을 내려받아요. 건강 정보가 들어 있으니 안전하게 보관해 주세요.',
-    csv: { title: '엑셀용 (CSV)', subtitle: '측정 결과, 일별 활동, 포인트 내역을 담은 압축 파일' },
+    csv: { title: '엑셀용 (CSV)', subtitle: '측정 결과, 활동, 포인트 내역 압축 파일' },
     fhir: { title: '의료 시스템용 (FHIR)', subtitle: '측정 결과를 담은 HL7 FHIR R4 파일' },
     preparing: '다운로드 준비 중',
     opened: '브라우저에서 다운로드를 열었어요',

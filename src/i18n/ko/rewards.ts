@@ -2,7 +2,7 @@ import type { rewards as en } from '../en/rewards';
 import type { Translation } from '../translation';
 
 export const rewards: Translation<typeof en> = {
-  title: '포인트·선물',
+  title: '포인트와 선물',
   balance: '내 포인트',
   earnedThisWeek: '이번 주 {{points}}',
   earnHint: '미션으로 포인트를 모아 보세요',
@@ -39,7 +39,7 @@ export const rewards: Translation<typeof en> = {
     confirm: '{{points}}로 교환하기',
     done: '선물을 신청했어요.',
   },
-  statuses: { requested: '신청 완료', fulfilled: '지급 완료', cancelled: '취소됨' },
+  statuses: { requested: '준비 중', fulfilled: '지급 완료', cancelled: '취소됨' },
   detail: {
     title: '내 선물',
     progress: '진행 상황',

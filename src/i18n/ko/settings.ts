@@ -7,7 +7,7 @@ export const settings: Translation<typeof en> = {
   groups: { preferences: '앱 설정', about: '앱 정보', account: '계정' },
   language: '언어',
   version: '앱 버전',
-  operatorConsole: { title: '운영자 콘솔', subtitle: '측정소, 미션, 선물, 교환 요청 관리' },
+  operatorConsole: { title: '운영자 콘솔', subtitle: '측정소, 미션, 선물과 신청 관리' },
   disclaimer: { title: '의료 안내와 동의 내역', agreedOn: '{{date}} 동의' },
   notifications: {
     title: '알림',
@@ -38,7 +38,7 @@ export const settings: Translation<typeof en> = {
     message: '이 휴대폰에서 내 정보가 지워져요. 계정에 저장된 기록은 그대로 남아요.',
     unsentTitle_other: '아직 보내지 못한 기록이 {{count, number}}건 있어요',
     unsentMessage:
-      '보내지 못한 물 마시기, 체크인, 기기 기록은 사라져요. 남기려면 인터넷에 연결한 뒤 로그아웃해 주세요.',
+      '보내지 못한 물 마시기, 미션, 기기 기록은 사라져요. 남기려면 인터넷에 연결한 뒤 로그아웃해 주세요.',
     confirm: '로그아웃',
     confirmDiscard: '기록을 지우고 로그아웃',
   },

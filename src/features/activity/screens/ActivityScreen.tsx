@@ -39,7 +39,11 @@ export function ActivityScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<StackHeader title={t('title')} />} onRefresh={refreshActivity}>
+    <Screen
+      header={<StackHeader title={t('title')} />}
+      showOfflineBanner={activityQuery.data !== undefined}
+      onRefresh={refreshActivity}
+    >
       <PeriodPicker period={period} />
       <QueryState query={activityQuery} skeleton={<ActivitySkeleton />}>
         {activity =>

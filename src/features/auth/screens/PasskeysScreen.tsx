@@ -58,6 +58,7 @@ export function PasskeysScreen(): ReactElement {
     <Screen
       header={<StackHeader title={t('passkeys.title')} />}
       footer={<AddPasskeyFooter />}
+      showOfflineBanner={query.data !== undefined}
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<SkeletonList rowCount={2} />}>

@@ -71,6 +71,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       testID="home-screen"
       header={<HomeHeader home={query.data} />}
+      showOfflineBanner={query.data !== undefined}
       onRefresh={() => Promise.all([syncNow(), query.refetch()])}
     >
       <QueryState query={query} skeleton={<ScoreSkeleton />}>

@@ -86,6 +86,7 @@ export function ScoreBreakdownScreen(): ReactElement {
     <Screen
       testID="score-breakdown-screen"
       header={<StackHeader title={t('breakdown.title')} />}
+      showOfflineBanner={query.data !== undefined}
       onRefresh={query.refetch}
     >
       <QueryState

@@ -17,9 +17,12 @@ import { createStyles } from '../../../hooks/createStyles';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
-import { endCelebration, useCelebrationStore } from '../store/celebrationStore';
+import {
+  CELEBRATION_DURATION_MS,
+  endCelebration,
+  useCelebrationStore,
+} from '../store/celebrationStore';
 
-const DURATION_MS = 1_600;
 const PARTICLE_COUNT = 20;
 const PARTICLE_TONES: Tone[] = ['points', 'primary', 'success', 'danger', 'violet'];
 
@@ -50,9 +53,11 @@ function CelebrationCard({ points }: { points: number }): ReactElement {
   useAnnouncement(`${t('celebration')} ${pointsText}`);
 
   useEffect(() => {
-    time.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
+    time.set(
+      withTiming(1, { duration: CELEBRATION_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+    );
     scale.set(withSpring(1, { duration: 400, dampingRatio: 0.55 }));
-    const timer = setTimeout(endCelebration, DURATION_MS);
+    const timer = setTimeout(endCelebration, CELEBRATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [scale, time]);
 

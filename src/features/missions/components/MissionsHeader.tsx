@@ -17,7 +17,11 @@ function QueuedTapsBanner(): ReactElement {
   return <OfflineBanner message={message} style={styles.banner} />;
 }
 
-export function MissionsHeader(): ReactElement {
+export function MissionsHeader({
+  showOfflineBanner,
+}: {
+  showOfflineBanner: boolean;
+}): ReactElement {
   const { t } = useTranslation('missions');
   const navigation = useNavigation();
   const balance = useCurrentUserSelector(user => user.pointsBalance);
@@ -27,7 +31,7 @@ export function MissionsHeader(): ReactElement {
         title={t('title')}
         actions={<PointsBadge balance={balance} onPress={() => navigation.navigate('Rewards')} />}
       />
-      <QueuedTapsBanner />
+      {showOfflineBanner && <QueuedTapsBanner />}
     </>
   );
 }

@@ -62,7 +62,7 @@ export function MissionsScreen(): ReactElement {
   return (
     <Screen
       testID="missions-screen"
-      header={<MissionsHeader />}
+      header={<MissionsHeader showOfflineBanner={query.data !== undefined} />}
       showOfflineBanner={false}
       onRefresh={() => Promise.all([syncNow(), invalidateRoots(queryClient, ['missions', 'me'])])}
     >

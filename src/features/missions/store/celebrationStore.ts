@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+export const CELEBRATION_DURATION_MS = 1_600;
+
 interface Celebration {
   /** Differs between consecutive claims, so that each restarts the animation. */
   id: number;

@@ -41,6 +41,7 @@ export function RecordListScreen<Item extends { id: string }>({
   return (
     <Screen
       scrollable={false}
+      showOfflineBanner={query.data !== undefined}
       offlineMessage={t('offline')}
       header={<StackHeader title={title} actions={addButton} />}
     >

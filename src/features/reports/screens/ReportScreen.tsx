@@ -74,8 +74,12 @@ export function ReportScreen(): ReactElement {
         query={query}
         skeleton={
           <>
-            <Skeleton height={280} radius={radius.card} />
-            <Skeleton height={180} radius={radius.card} />
+            <ReportOverview />
+            <Card>
+              <Skeleton width={64} height={24} />
+              <Skeleton height={44} radius={radius.md} />
+              <Skeleton width="80%" height={14} />
+            </Card>
           </>
         }
       >

@@ -44,7 +44,7 @@ export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactEl
       <Button
         label={t('reports:title')}
         icon={FileText}
-        variant="neutral"
+        variant="surface"
         size="small"
         onPress={() => navigation.navigate('Report')}
       />

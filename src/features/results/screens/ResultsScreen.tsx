@@ -46,6 +46,7 @@ export function ResultsScreen(): ReactElement {
 
   return (
     <Screen
+      showOfflineBanner={query.data !== undefined}
       scrollable={false}
       testID="results-screen"
       header={

@@ -88,6 +88,7 @@ export function SessionDetailScreen(): ReactElement {
   return (
     <Screen
       testID="session-detail-screen"
+      showOfflineBanner={query.data !== undefined}
       onRefresh={() => Promise.all([query.refetch(), invalidateRoots(queryClient, ['trends'])])}
       header={
         <StackHeader

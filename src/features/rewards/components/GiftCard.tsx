@@ -39,7 +39,7 @@ export function GiftCard({ gift, balance, onPress }: GiftCardProps): ReactElemen
         <Text variant="bodyStrong" color={isSoldOut ? 'muted' : 'text'}>
           {format.localized(gift.name)}
         </Text>
-        <Row justify="space-between" gap={spacing.xs} wrap>
+        <Row justify="space-between" gap={spacing.xs} style={styles.priceRow}>
           <Pill tone={isSoldOut ? 'neutral' : 'points'} label={format.points(gift.cost)} />
           {availability && (
             <Text variant="caption" color="muted">
@@ -54,5 +54,7 @@ export function GiftCard({ gift, balance, onPress }: GiftCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
+  // The availability wraps upwards, so that the prices of adjacent cards stay level.
+  priceRow: { flexWrap: 'wrap-reverse' },
   body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
 });

@@ -57,6 +57,7 @@ export function RedeemSheet({ visible, gift, balance, onClose }: RedeemSheetProp
     <ConfirmSheet
       visible={visible}
       icon={GIFT_CATEGORY_STYLES[gift.category].icon}
+      iconTone={GIFT_CATEGORY_STYLES[gift.category].tone}
       title={format.localized(gift.name)}
       message={refusal ?? t('redeem.message')}
       confirmLabel={t('redeem.confirm', { points: format.points(gift.cost) })}

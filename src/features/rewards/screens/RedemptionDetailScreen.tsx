@@ -13,6 +13,7 @@ import {
   Screen,
   showToast,
   Skeleton,
+  SkeletonList,
   StackHeader,
   Text,
 } from '../../../components';
@@ -29,8 +30,12 @@ import { useRedemption } from '../hooks/useRedemption';
 
 const skeleton = (
   <>
-    <Skeleton height={236} radius={radius.card} />
-    <Skeleton height={172} radius={radius.card} />
+    <Card>
+      <Skeleton height={124} radius={radius.md} />
+      <Skeleton width="50%" height={24} />
+      <Skeleton width={148} height={26} radius={radius.pill} />
+    </Card>
+    <SkeletonList rowCount={1} />
   </>
 );
 
@@ -84,6 +89,7 @@ export function RedemptionDetailScreen(): ReactElement {
     <Screen
       testID="redemption-screen"
       header={<StackHeader title={t('detail.title')} />}
+      showOfflineBanner={query.data !== undefined}
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={skeleton}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
+  Card,
   PaginatedList,
   Row,
   Screen,
@@ -35,7 +36,11 @@ function GiftSkeleton(): ReactElement {
   return (
     <Row gap={spacing.md} wrap>
       {Array.from({ length: 4 }, (_, index) => (
-        <Skeleton key={index} height={184} radius={radius.card} style={styles.skeletonTile} />
+        <Card key={index} style={styles.skeletonTile}>
+          <Skeleton height={92} radius={radius.md} />
+          <Skeleton width="70%" height={16} />
+          <Skeleton width={64} height={26} radius={radius.pill} />
+        </Card>
       ))}
     </Row>
   );
@@ -68,7 +73,12 @@ export function RewardsScreen(): ReactElement {
   }
 
   return (
-    <Screen scrollable={false} header={<StackHeader title={t('title')} />} testID="rewards-screen">
+    <Screen
+      showOfflineBanner={query.data !== undefined}
+      scrollable={false}
+      header={<StackHeader title={t('title')} />}
+      testID="rewards-screen"
+    >
       <PaginatedList
         query={{
           ...query,
@@ -109,4 +119,6 @@ export function RewardsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ skeletonTile: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  skeletonTile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
+});
