@@ -5,8 +5,12 @@ import { createStorage } from './storage';
 import { createTokenStore } from './tokenStore';
 
 const mockKeychainItems = new Map<string, string>();
+const mockStore = { clearAll: jest.fn(), encrypt: jest.fn() };
 
-jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), deleteMMKV: jest.fn() }));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: jest.fn(() => mockStore),
+  deleteMMKV: jest.fn(),
+}));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getAllGenericPasswordServices: async () => [...mockKeychainItems.keys()],
@@ -53,11 +57,11 @@ describe('token store', () => {
 
 describe('account stores', () => {
   it('uses one 32-character key for each account', async () => {
-    const { storage } = launchApp(new MemoryStore());
+    const deviceStore = new MemoryStore();
 
-    await storage.openAccountStore('first');
-    await storage.openAccountStore('first');
-    await storage.openAccountStore('second');
+    await launchApp(deviceStore).storage.openAccountStore('first');
+    await launchApp(deviceStore).storage.openAccountStore('first');
+    await launchApp(deviceStore).storage.openAccountStore('second');
 
     const [firstKey, reopenedKey, secondKey] = getEncryptionKeys();
     expect(firstKey).toHaveLength(32);
@@ -65,14 +69,37 @@ describe('account stores', () => {
     expect(secondKey).not.toBe(firstKey);
   });
 
-  it('deletes the file together with its key', async () => {
+  it('deletes the file of an unopened store together with its key', async () => {
+    const deviceStore = new MemoryStore();
+    await launchApp(deviceStore).storage.openAccountStore('first');
+    jest.mocked(deleteMMKV).mockClear();
+
+    await launchApp(deviceStore).storage.deleteAccountStore('first');
+
+    expect(deleteMMKV).toHaveBeenCalledWith('account.first');
+    expect(mockKeychainItems.size).toBe(0);
+  });
+
+  it('empties an opened store without freeing its native instance', async () => {
     const { storage } = launchApp(new MemoryStore());
     await storage.openAccountStore('first');
     jest.mocked(deleteMMKV).mockClear();
 
     await storage.deleteAccountStore('first');
 
-    expect(deleteMMKV).toHaveBeenCalledWith('account.first');
+    expect(mockStore.clearAll).toHaveBeenCalledTimes(1);
+    expect(deleteMMKV).not.toHaveBeenCalled();
     expect(mockKeychainItems.size).toBe(0);
+  });
+
+  it('encrypts an emptied store with the new key when the member signs in again', async () => {
+    const { storage } = launchApp(new MemoryStore());
+    await storage.openAccountStore('first');
+    await storage.deleteAccountStore('first');
+
+    await storage.openAccountStore('first');
+
+    const newKey = mockKeychainItems.get('com.jaeda.app.storageKey.first');
+    expect(mockStore.encrypt).toHaveBeenCalledWith(newKey, 'AES-256');
   });
 });

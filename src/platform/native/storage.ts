@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 import type { AppStorage, KeyValueStore } from '../storage';
 import type { Keychain } from './keychain';
 
@@ -8,6 +8,7 @@ declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
 
 // MMKV takes at most 32 characters for AES-256, which is the base64 length of 24 bytes.
 const KEY_BYTE_COUNT = 24;
+const ENCRYPTION_TYPE = 'AES-256';
 
 const getStoreId = (userId: string): string => `account.${userId}`;
 const getKeyService = (userId: string): string => `com.jaeda.app.storageKey.${userId}`;
@@ -17,11 +18,27 @@ export function createDeviceStore(): KeyValueStore {
 }
 
 export function createStorage(deviceStore: KeyValueStore, keychain: Keychain): AppStorage {
+  const openedStores = new Map<string, MMKV>();
+
+  /**
+   * `deleteMMKV` frees the native instance, which the library still calls whenever the app returns
+   * to the foreground. A store that this process has opened is therefore emptied instead.
+   */
+  function eraseStore(userId: string): void {
+    const openedStore = openedStores.get(userId);
+    if (openedStore) {
+      openedStore.clearAll();
+    } else {
+      deleteMMKV(getStoreId(userId));
+    }
+  }
+
   async function createEncryptionKey(userId: string): Promise<string> {
-    // A file that remains from a lost key cannot be decrypted.
-    deleteMMKV(getStoreId(userId));
+    // Data that remains from a lost key cannot be decrypted.
+    eraseStore(userId);
     const key = fromByteArray(crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT)));
     await keychain.write(getKeyService(userId), key);
+    openedStores.get(userId)?.encrypt(key, ENCRYPTION_TYPE);
     return key;
   }
 
@@ -30,10 +47,14 @@ export function createStorage(deviceStore: KeyValueStore, keychain: Keychain): A
     async openAccountStore(userId) {
       const encryptionKey =
         (await keychain.read(getKeyService(userId))) ?? (await createEncryptionKey(userId));
-      return createMMKV({ id: getStoreId(userId), encryptionKey, encryptionType: 'AES-256' });
+      const store =
+        openedStores.get(userId) ??
+        createMMKV({ id: getStoreId(userId), encryptionKey, encryptionType: ENCRYPTION_TYPE });
+      openedStores.set(userId, store);
+      return store;
     },
     async deleteAccountStore(userId) {
-      deleteMMKV(getStoreId(userId));
+      eraseStore(userId);
       await keychain.remove(getKeyService(userId));
     },
   };
