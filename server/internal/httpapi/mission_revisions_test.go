@@ -1,12 +1,14 @@
 package httpapi_test
 
 import (
+	"math/rand/v2"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 
 	"jaeda/internal/apitest"
+	"jaeda/internal/httpapi"
 )
 
 func TestAMissionDeactivatedBeforeTheMembersNextRequestIsStillCompleted(t *testing.T) {
@@ -97,4 +99,32 @@ func TestAQueuedCheckInCountsWhenTheMissionWasDeactivatedAfterItsPeriod(t *testi
 	postCheckIn(member, mission, newTap(apitest.StartTime)).RequireStatus(200)
 
 	assert.Equal(t, []string{"2027-01-13 1/1 completed"}, describeMissions(member))
+}
+
+func TestMissionResultsDoNotDependOnWhenTheMemberReadsThem(t *testing.T) {
+	t.Parallel()
+	for seed := range uint64(4) {
+		random := rand.New(rand.NewPCG(seed, 0))
+		server := apitest.NewServer(t)
+		pollingMember, idleMember, operator := server.CreateMember(), server.CreateMember(), server.CreateOperator()
+		missions := []httpapi.OperatorMission{
+			createMission(operator, "steps", "daily", 9000, 10),
+			createMission(operator, "steps", "weekly", 9000, 10),
+		}
+		for range 12 {
+			server.Clock.Advance(time.Duration(1+random.IntN(12)) * time.Hour)
+			start := server.Clock.Now().Add(-time.Duration(1+random.IntN(30)) * time.Hour)
+			sample := newSample("steps", "band", start, start.Add(time.Hour), float64(random.IntN(3000)))
+			uploadSamples(t, pollingMember, sample)
+			uploadSamples(t, idleMember, sample)
+			for range 3 {
+				server.Clock.Advance(time.Duration(1+random.IntN(3)) * time.Hour)
+				patch := apitest.JSON{"target": 1000 + random.IntN(12_000), "points": 1 + random.IntN(100), "active": random.IntN(3) > 0}
+				patchMission(operator, missions[random.IntN(2)], patch).RequireStatus(200)
+				getMissionList(pollingMember)
+			}
+		}
+
+		assert.Equal(t, getMissionList(pollingMember), getMissionList(idleMember), "seed %d", seed)
+	}
 }
