@@ -1,6 +1,6 @@
 import type { Schemas } from '../../src/services/api/types';
 
-export const HIGH_PRESSURE_ITEMS: Schemas['MeasurementItem'][] = [
+const HIGH_PRESSURE_ITEMS: Schemas['MeasurementItem'][] = [
   {
     type: 'systolic',
     value: 150,

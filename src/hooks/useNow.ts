@@ -1,19 +1,15 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useOnForeground } from './useOnForeground';
 
 /** Returns the current time, updated every `intervalMs` and on each return to the foreground. */
 export function useNow(intervalMs: number): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const updateNow = () => setNow(new Date());
-    const timer = setInterval(updateNow, intervalMs);
-    const subscription = AppState.addEventListener('change', updateNow);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    return () => clearInterval(timer);
   }, [intervalMs]);
+  useOnForeground(() => setNow(new Date()));
 
   return now;
 }

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import type { KeyValueStore } from '../../platform/storage';
 import type { Account } from './account';
 
 const AccountContext = createContext<Account | null>(null);
@@ -24,9 +23,4 @@ export function useAccount(): Account {
     throw new Error('useAccount must be called inside AccountProvider');
   }
   return account;
-}
-
-/** Returns the account's encrypted store, which is erased at sign-out. */
-export function useAccountStore(): KeyValueStore {
-  return useAccount().store;
 }

@@ -5,12 +5,13 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../../platform/storage';
+import { DAY_MS } from '../../constants/time';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
 const CACHE_KEY = 'queryCache';
 const WRITE_DELAY_MS = 500;
-const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 90 * DAY_MS;
 /** Bounds the JSON that a launch parses before its first screen. */
 const MAX_CHARACTER_COUNT = 2_000_000;
 

@@ -7,7 +7,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { combineHeartRates, type HeartRateSummary } from '../utils/summaries';
 import { createTimeSlots } from '../utils/timeSlots';
 import { ColumnChart, type Column } from './ColumnChart';
-import { MetricCard, type ActivityCardProps } from './MetricCard';
+import { ChartCard, type ActivityCardProps } from './ChartCard';
 
 const DOMAIN_PADDING_BPM = 8;
 const MAX_BAR_WIDTH = 10;
@@ -48,7 +48,7 @@ export function HeartRateCard({ activity: { days }, period }: ActivityCardProps)
   );
 
   return (
-    <MetricCard
+    <ChartCard
       icon={Heart}
       tone="danger"
       title={t('heartRate.title')}
@@ -67,6 +67,6 @@ export function HeartRateCard({ activity: { days }, period }: ActivityCardProps)
           label: format.number(value),
         }))}
       />
-    </MetricCard>
+    </ChartCard>
   );
 }

@@ -6,7 +6,7 @@ import { BAND_TONES } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { computeAverage } from '../utils/summaries';
 import { Hypnogram } from './Hypnogram';
-import { MetricCard, type ActivityCardProps } from './MetricCard';
+import { ChartCard, type ActivityCardProps } from './ChartCard';
 import { StageBreakdown } from './StageBreakdown';
 import { WeeklySleepChart } from './WeeklySleepChart';
 
@@ -20,7 +20,7 @@ export function SleepCard({ activity: { days }, period }: ActivityCardProps): Re
   const dayTitle = t(period.from === period.today ? 'sleep.lastNight' : 'sleep.title');
 
   return (
-    <MetricCard
+    <ChartCard
       icon={Moon}
       tone="indigo"
       title={isWeek ? t('sleep.nightlyAverage') : dayTitle}
@@ -34,6 +34,6 @@ export function SleepCard({ activity: { days }, period }: ActivityCardProps): Re
         segments.length > 0 && <Hypnogram segments={segments} />
       )}
       <StageBreakdown days={days} />
-    </MetricCard>
+    </ChartCard>
   );
 }

@@ -8,11 +8,11 @@ import { useTheme } from '../../../hooks/useTheme';
 import { computeAverage } from '../utils/summaries';
 import { createTimeSlots } from '../utils/timeSlots';
 import { ColumnChart, type Column } from './ColumnChart';
-import { MetricCard, type ActivityCardProps } from './MetricCard';
+import { ChartCard, type ActivityCardProps } from './ChartCard';
 
 const MIN_HOURLY_SCALE = 100;
 
-function GoalPill({
+function StepGoalStatus({
   activity: { days, stepGoal },
   period,
 }: ActivityCardProps): ReactElement | null {
@@ -75,13 +75,13 @@ export function StepsCard({ activity, period }: ActivityCardProps): ReactElement
   const gridValues = isWeek ? [stepGoal] : computeTicks(0, maximum, 3).filter(value => value > 0);
 
   return (
-    <MetricCard
+    <ChartCard
       icon={Footprints}
       tone="primary"
       title={t(isWeek && stepCount !== null ? 'steps.dailyAverage' : 'steps.title')}
       value={stepCount === null ? null : format.number(stepCount)}
       unit={t('steps.unit', { count: stepCount ?? 0 })}
-      pill={<GoalPill activity={activity} period={period} />}
+      pill={<StepGoalStatus activity={activity} period={period} />}
       emptyMessage={t('steps.empty')}
     >
       <ColumnChart
@@ -95,6 +95,6 @@ export function StepsCard({ activity, period }: ActivityCardProps): ReactElement
           isGoal: isWeek,
         }))}
       />
-    </MetricCard>
+    </ChartCard>
   );
 }

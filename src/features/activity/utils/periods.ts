@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../../../constants/time';
+
 const DAYS_PER_WEEK = 7;
 
 export type PeriodLength = 'day' | 'week';

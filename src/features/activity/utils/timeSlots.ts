@@ -1,8 +1,8 @@
 import type { Formatters } from '../../../utils/formatters';
 import type { PeriodLength } from './periods';
 import type { ActivityDay, HeartRateSummary } from './summaries';
+import { HOUR_MS } from '../../../constants/time';
 
-const HOUR_MS = 3_600_000;
 const HOURS_PER_AXIS_LABEL = 6;
 
 /** One column of a chart: a day of the week, or an hour of the day. */

@@ -78,7 +78,7 @@ function requestRecords(connection: GattConnection, download: HistoryDownload): 
       removeDisconnectListener();
     }
 
-    function settle(outcome: number | Error): void {
+    function settleRequest(outcome: number | Error): void {
       if (isSettled) {
         return;
       }
@@ -94,7 +94,7 @@ function requestRecords(connection: GattConnection, download: HistoryDownload): 
     function restartTimeout(): void {
       clearTimeout(timeout);
       timeout = setTimeout(
-        () => settle(new Error(`no history frame within ${FRAME_TIMEOUT_MS} ms`)),
+        () => settleRequest(new Error(`no history frame within ${FRAME_TIMEOUT_MS} ms`)),
         FRAME_TIMEOUT_MS,
       );
     }
@@ -110,12 +110,12 @@ function requestRecords(connection: GattConnection, download: HistoryDownload): 
           ? frame.sequence
           : receivedSequence + (frame.kind === 'end' ? 0 : 1);
       if (frame.sequence !== expectedSequence) {
-        return settle(
+        return settleRequest(
           new Error(`history sequence is ${frame.sequence}, expected ${expectedSequence}`),
         );
       }
       if (frame.kind === 'end') {
-        return settle(frame.sequence);
+        return settleRequest(frame.sequence);
       }
       restartTimeout();
       receivedSequence = frame.sequence;
@@ -134,12 +134,12 @@ function requestRecords(connection: GattConnection, download: HistoryDownload): 
 
     const unsubscribe = connection.subscribe(GATT.bandHistoryRecord, handleFrame);
     const removeDisconnectListener = connection.onDisconnect(() =>
-      settle(new Error('band disconnected during the history download')),
+      settleRequest(new Error('band disconnected during the history download')),
     );
     restartTimeout();
     connection
       .write(GATT.bandHistoryRequest, encodeHistoryRequest(download.lastSequence))
-      .catch(settle);
+      .catch(settleRequest);
   });
 }
 

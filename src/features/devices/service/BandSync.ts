@@ -9,8 +9,8 @@ import { DeviceLink } from './DeviceLink';
 import { recordDeviceSync, type Device } from './deviceService';
 import { enqueueSamples, type Sample } from './queueKinds';
 import type { SyncContext } from './syncContext';
+import { MINUTE_MS } from '../../../constants/time';
 
-const MINUTE_MS = 60_000;
 /** A band that is taken off stays connected but stops sending valid rates. */
 const LIVE_HEART_RATE_TIMEOUT_MS = 15_000;
 

@@ -16,9 +16,9 @@ import { Button, Text } from '../../../components';
 import { useLiveHeartRate, useSyncNow } from '../hooks/useDeviceSync';
 import { RECORD_TYPE } from '../protocol/bandFrames';
 import { GATT } from '../protocol/gattAddresses';
+import { MINUTE_MS } from '../../../constants/time';
 
 const NOW = new Date('2027-01-10T03:00:00Z');
-const MINUTE_MS = 60_000;
 
 function Probe(): ReactElement {
   const syncNow = useSyncNow();

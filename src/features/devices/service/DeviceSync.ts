@@ -7,8 +7,9 @@ import { HealthStoreSync } from './HealthStoreSync';
 import { createScaleLink } from './scaleLink';
 import type { SyncContext } from './syncContext';
 import { WeighInRecorder } from './WeighInRecorder';
+import { MINUTE_MS } from '../../../constants/time';
 
-const SYNC_INTERVAL_MS = 15 * 60_000;
+const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
 type SyncScope = 'band' | 'all';
 

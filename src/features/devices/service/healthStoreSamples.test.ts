@@ -5,10 +5,10 @@ import {
   createStepSamples,
   selectChangedSamples,
 } from './healthStoreSamples';
+import { HOUR_MS } from '../../../constants/time';
 
 const NOW_MS = Date.parse('2027-01-10T03:20:00Z');
 const HOUR_START_MS = Date.parse('2027-01-10T03:00:00Z');
-const HOUR_MS = 3_600_000;
 
 describe('computeReadRange', () => {
   it.each([

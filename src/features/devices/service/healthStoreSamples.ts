@@ -1,10 +1,8 @@
 import type { HeartRateReading, StepBucket, TimeRange } from '../../../platform/healthStore';
 import { MAX_BPM, MIN_BPM } from '../protocol/heartRateFrame';
 import type { Sample } from './queueKinds';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../constants/time';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const FIRST_READ_MS = 30 * DAY_MS;
 /** A watch delivers its data to the store late. */
 const REREAD_MS = 2 * DAY_MS;

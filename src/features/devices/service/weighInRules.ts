@@ -1,9 +1,10 @@
-import { v4, v5 } from 'uuid';
+import { v4 as generateId, v5 as deriveId } from 'uuid';
 import type { WeighIn } from '../drivers/WeighInAssembler';
+import { DAY_MS, MINUTE_MS } from '../../../constants/time';
 
 const WEIGH_IN_NAMESPACE = '5f0c2b7e-8d34-4c61-a9e2-71b6d3f4a8c0';
-const REPEAT_WINDOW_MS = 10 * 60_000;
-const MAX_STORED_AGE_MS = 365 * 24 * 3_600_000;
+const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
+const MAX_STORED_AGE_MS = 365 * DAY_MS;
 const MAX_UNCONFIRMED_CHANGE_KG = 5;
 
 export interface ReceivedWeighIn {
@@ -20,14 +21,14 @@ export function deriveWeighInId(
 ): string {
   const { scaleTime, weightKg, receivedAtMs } = weighIn;
   if (scaleTime !== null) {
-    return v5(`${memberId}/${scaleTime}/${weightKg.toFixed(2)}`, WEIGH_IN_NAMESPACE);
+    return deriveId(`${memberId}/${scaleTime}/${weightKg.toFixed(2)}`, WEIGH_IN_NAMESPACE);
   }
   const original = earlier.find(
     other =>
       other.weightKg === weightKg &&
       Math.abs(receivedAtMs - other.receivedAtMs) <= REPEAT_WINDOW_MS,
   );
-  return original?.id ?? v4();
+  return original?.id ?? generateId();
 }
 
 /** The scale's clock is trusted only for a stored reading, and only when its time is plausible. */

@@ -29,13 +29,13 @@ function useIsStacked(): boolean {
   return useScaledWidth() < MIN_THREE_COLUMN_WIDTH;
 }
 
-interface MetricCardProps {
+interface DailyValueCardProps {
   metric: keyof typeof METRIC_STYLES;
   /** Numbers are drawn large and the units between them small. */
   text: string | null;
 }
 
-function MetricCard({ metric, text }: MetricCardProps): ReactElement {
+function DailyValueCard({ metric, text }: DailyValueCardProps): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const isStacked = useIsStacked();
@@ -74,7 +74,7 @@ function StepsCard({ home: { date, stepCount } }: { home: HomeSummary }): ReactE
   const today = useToday();
   // A cached count from an earlier day is not today's.
   const hasCount = stepCount !== null && date >= today;
-  return <MetricCard metric="steps" text={hasCount ? format.number(stepCount) : null} />;
+  return <DailyValueCard metric="steps" text={hasCount ? format.number(stepCount) : null} />;
 }
 
 /** Subscribes here, so that a live value renders this card alone. */
@@ -82,7 +82,10 @@ function HeartRateCard({ storedBpm }: { storedBpm: number | undefined }): ReactE
   const { t } = useTranslation('home');
   const bpm = useLiveHeartRate() ?? storedBpm;
   return (
-    <MetricCard metric="heartRate" text={bpm === undefined ? null : `${bpm} ${t('metrics.bpm')}`} />
+    <DailyValueCard
+      metric="heartRate"
+      text={bpm === undefined ? null : `${bpm} ${t('metrics.bpm')}`}
+    />
   );
 }
 
@@ -92,7 +95,7 @@ export function MetricCards({ home }: { home: HomeSummary }): ReactElement {
     <Row wrap align="stretch">
       <StepsCard home={home} />
       <HeartRateCard storedBpm={home.heartRate?.bpm} />
-      <MetricCard
+      <DailyValueCard
         metric="sleep"
         text={home.lastSleep ? format.duration(home.lastSleep.minutes) : null}
       />

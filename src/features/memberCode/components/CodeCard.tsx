@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, EmptyState, QrCode, QueryState, Skeleton, Text } from '../../../components';
-import type { QuerySnapshot } from '../../../components/QueryState';
+import {
+  Card,
+  EmptyState,
+  QrCode,
+  QueryState,
+  Skeleton,
+  Text,
+  type QuerySnapshot,
+} from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { IssuedCode } from '../service/memberCodeService';

@@ -14,7 +14,7 @@ function buildGlassPath(level: number): string {
   return `M6.5 22H17.5L${17.5 + flare} ${top}H${6.5 - flare}Z`;
 }
 
-function WaterGlass({ level }: { level: number }): ReactElement {
+function GlassLevelTile({ level }: { level: number }): ReactElement {
   const { text, tint, graphic } = useTheme().tones.primary;
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: tint }]}>
@@ -39,7 +39,7 @@ interface MissionIconProps {
 
 export function MissionIcon({ mission, progress }: MissionIconProps): ReactElement {
   return mission.kind === 'water' ? (
-    <WaterGlass level={Math.min(progress / mission.target, 1)} />
+    <GlassLevelTile level={Math.min(progress / mission.target, 1)} />
   ) : (
     <IconTile {...MISSION_KIND_STYLES[mission.kind]} />
   );

@@ -6,8 +6,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import type { Mission } from '../utils/periods';
 import { MissionCard } from './MissionCard';
+import { MINUTE_MS } from '../../../constants/time';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 
 function PeriodHeader({ period, periodEndsAt }: Mission): ReactElement {

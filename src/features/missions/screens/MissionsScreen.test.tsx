@@ -9,11 +9,10 @@ import { MissionIcon } from '../components/MissionIcon';
 import { missionTapKind, type MissionTap } from '../service/missionTapKind';
 import type { Mission } from '../utils/periods';
 import { MissionsScreen } from './MissionsScreen';
+import { DAY_MS } from '../../../constants/time';
 
 // Each mission card renders one MissionIcon, so its calls count the renders of the cards.
 jest.mock('../components/MissionIcon', () => ({ MissionIcon: jest.fn(() => null) }));
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function renderMissions(...items: Mission[]) {
   const standIns = createStandIns();

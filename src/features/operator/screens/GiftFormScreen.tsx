@@ -6,7 +6,7 @@ import { Card, Chip, ChipGroup, FormTextField } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActiveField, LabeledField, SegmentedField } from '../components/FormControls';
 import { RecordFormScreen } from '../components/RecordFormScreen';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveGift, type GiftInput } from '../service/operatorService';
 import {
@@ -29,7 +29,7 @@ export function GiftFormScreen({ route }: RootScreenProps<'OperatorGiftForm'>): 
     (api, input: GiftInput, idempotencyKey) => saveGift(api, gift, input, idempotencyKey),
     ['gifts'],
   );
-  useLeaveAfterSave(mutation.isSuccess);
+  useLeaveAfterSave(mutation.isSuccess, t('saved'));
 
   return (
     <RecordFormScreen

@@ -7,7 +7,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/types';
 import { ActiveField, SegmentedField } from '../components/FormControls';
 import { RecordFormScreen } from '../components/RecordFormScreen';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveMission } from '../service/operatorService';
 import {
@@ -31,7 +31,7 @@ export function MissionFormScreen({ route }: RootScreenProps<'OperatorMissionFor
       saveMission(api, mission, input, idempotencyKey),
     ['missions', 'home'],
   );
-  useLeaveAfterSave(mutation.isSuccess);
+  useLeaveAfterSave(mutation.isSuccess, t('saved'));
 
   return (
     <RecordFormScreen

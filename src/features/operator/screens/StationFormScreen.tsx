@@ -11,7 +11,7 @@ import { MetricsField } from '../components/MetricsField';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { StationKeySection } from '../components/StationKeySection';
 import { StationKeySheet } from '../components/StationKeySheet';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveStation } from '../service/operatorService';
 import { createStationSchema, createStationValues } from '../utils/stationForm';
@@ -33,7 +33,7 @@ export function StationFormScreen({
     ['stations'],
   );
   // A new station's screen stays until its key has been shown.
-  useLeaveAfterSave(mutation.isSuccess && station !== undefined);
+  useLeaveAfterSave(mutation.isSuccess && station !== undefined, t('saved'));
 
   return (
     <RecordFormScreen

@@ -1,32 +1,17 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  DiscardGuard,
-  InlineError,
-  Screen,
-  showToast,
-  StackHeader,
-  Text,
-} from '../../../components';
-import type { RootScreenProps } from '../../../navigation/routes';
+import { Button, DiscardGuard, InlineError, Screen, StackHeader, Text } from '../../../components';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useSaveProfileChanges } from '../hooks/useSaveProfile';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 
-export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { control, formState, handleSubmit } = useProfileForm();
   const saveChanges = useSaveProfileChanges();
   const { isSuccess } = saveChanges;
-
-  // The screen closes in an effect, after the render in which the guard has been released.
-  useEffect(() => {
-    if (isSuccess) {
-      showToast({ message: t('edit.saved'), tone: 'success' });
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation, t]);
+  useLeaveAfterSave(isSuccess, t('edit.saved'));
 
   return (
     <Screen

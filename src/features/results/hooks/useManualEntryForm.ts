@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4, v5 } from 'uuid';
+import { v4 as generateId, v5 as deriveId } from 'uuid';
 
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
@@ -36,7 +36,7 @@ export function useManualEntryForm(
 ): ManualEntryForm {
   const { t } = useTranslation('results');
   const creation = useCreateSession();
-  const [formId] = useState(() => v4());
+  const [formId] = useState(() => generateId());
   const { control, handleSubmit, watch, formState } = useForm<ManualEntryValues>({
     defaultValues: createDefaultValues(),
     resolver: zodResolver(createManualEntrySchema(rules, t)),
@@ -52,7 +52,7 @@ export function useManualEntryForm(
       values.when === 'earlier' ? parseLocalDateTime(values.date, values.time) : null;
     creation.mutate({
       // A retry of the same input has the same id and is stored once; edited input has a new id.
-      id: v5(JSON.stringify([items, enteredTime]), formId),
+      id: deriveId(JSON.stringify([items, enteredTime]), formId),
       source: 'manual',
       measuredAt: (enteredTime ?? new Date()).toISOString(),
       items,

@@ -10,7 +10,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Schemas } from '../../../services/api/types';
 
-interface TimelineStepProps {
+interface RedemptionStageProps {
   /** Selects the icon and colour of the step. */
   status: Schemas['RedemptionStatus'];
   title: string;
@@ -18,7 +18,7 @@ interface TimelineStepProps {
   isLast?: boolean;
 }
 
-function TimelineStep({ status, title, caption, isLast }: TimelineStepProps): ReactElement {
+function RedemptionStage({ status, title, caption, isLast }: RedemptionStageProps): ReactElement {
   const styles = useStyles();
   const { icon, tone } = REDEMPTION_STATUS_STYLES[status];
   const { tint } = useTheme().tones[tone];
@@ -59,12 +59,12 @@ export function RedemptionTimeline({
     <Card>
       <SectionHeader title={t('detail.progress')} />
       <View>
-        <TimelineStep
+        <RedemptionStage
           status="fulfilled"
           title={t('detail.requested')}
           caption={format.dateTime(createdAt)}
         />
-        <TimelineStep
+        <RedemptionStage
           status={status}
           title={titles[status]}
           caption={resolvedAt ? format.dateTime(resolvedAt) : t('detail.preparingHint')}

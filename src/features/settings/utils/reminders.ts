@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import type { TFunction } from 'i18next';
 import type { Reminder } from '../../../platform/notifications';
+import { MINUTE_MS } from '../../../constants/time';
 
 export const WATER_REMINDER_HOURS = [10, 14, 18];
 export const POINTS_REMINDER_HOUR = 20;
@@ -16,7 +17,7 @@ interface ReminderOptions {
 /** Returns the first local `hour`:00 that is at least a minute ahead, so it is still future when scheduled. */
 function getNextTimestamp(now: Date, hour: number): number {
   const today = set(now, { hours: hour, minutes: 0, seconds: 0, milliseconds: 0 });
-  return (today.getTime() - now.getTime() >= 60_000 ? today : addDays(today, 1)).getTime();
+  return (today.getTime() - now.getTime() >= MINUTE_MS ? today : addDays(today, 1)).getTime();
 }
 
 export function buildReminders(options: ReminderOptions): Reminder[] {

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../../services/api/useApi';
 import { fetchStations, type Station } from '../service/stationService';
+import { MINUTE_MS } from '../../../constants/time';
 
-const STALE_TIME_MS = 10 * 60 * 1000;
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
 /** The whole list is cached and searched on the phone, so search also works offline. */
 export function useStations(): UseQueryResult<Station[]> {

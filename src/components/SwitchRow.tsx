@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { durations, MIN_TOUCH_SIZE, radius } from '../constants/theme';
+import { durations, radius } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -10,12 +10,6 @@ const TRACK_WIDTH = 50;
 const THUMB_SIZE = 24;
 const TRACK_PADDING = 3;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
-
-interface ToggleProps {
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-  disabled?: boolean;
-}
 
 function SwitchTrack({ value }: { value: boolean }): ReactElement {
   const styles = useStyles();
@@ -31,29 +25,14 @@ function SwitchTrack({ value }: { value: boolean }): ReactElement {
   );
 }
 
-export function Switch({
-  value,
-  onValueChange,
-  disabled = false,
-  accessibilityLabel,
-}: ToggleProps & { accessibilityLabel: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Pressable
-      role="switch"
-      aria-checked={value}
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      style={[styles.target, disabled && styles.disabled]}
-    >
-      <SwitchTrack value={value} />
-    </Pressable>
-  );
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'testID'
+> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
 }
-
-type SwitchRowProps = ToggleProps &
-  Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'testID'>;
 
 /** The whole row is the touch target. */
 export function SwitchRow({
@@ -79,7 +58,6 @@ export function SwitchRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

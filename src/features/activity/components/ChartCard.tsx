@@ -12,7 +12,7 @@ export interface ActivityCardProps {
   period: Period;
 }
 
-interface MetricCardProps {
+interface ChartCardProps {
   icon: IconComponent;
   tone: Tone;
   title: string;
@@ -24,7 +24,7 @@ interface MetricCardProps {
   children: ReactNode;
 }
 
-export function MetricCard({
+export function ChartCard({
   icon,
   tone,
   title,
@@ -33,7 +33,7 @@ export function MetricCard({
   pill,
   emptyMessage,
   children,
-}: MetricCardProps): ReactElement {
+}: ChartCardProps): ReactElement {
   const { t } = useTranslation('activity');
   return (
     <Card>
