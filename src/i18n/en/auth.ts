@@ -86,7 +86,7 @@ export const auth = {
     empty: 'No passkeys yet',
     unsupported: 'This phone doesn’t support passkeys.',
     add: 'Add a passkey',
-    added: 'Passkey added.',
+    added: 'Passkey added',
     synced: 'Synced passkey',
     deviceBound: 'Passkey on one device',
     addedOn: 'Added {{date}}',

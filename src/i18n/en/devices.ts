@@ -1,6 +1,6 @@
 export const devices = {
   title: 'Devices',
-  priorityNote: 'When both record the same time, your band’s data is used.',
+  priorityNote: 'When your band and phone overlap, your band’s data is used.',
   samplesRejected_one: '{{count, number}} reading looked wrong and was left out.',
   samplesRejected_other: '{{count, number}} readings looked wrong and were left out.',
   offline: 'Offline. New readings will sync later, and pairing has to wait.',
@@ -15,7 +15,7 @@ export const devices = {
   pairLabel: 'Pair {{name}}',
   paired: '{{name}} is paired.',
   pairAgain: 'Pair again',
-  pairFailed: 'Could not connect. Bring it closer and try again.',
+  pairFailed: 'We couldn’t connect. Bring it closer and try again.',
   unpair: 'Unpair',
   unpairLabel: 'Unpair {{name}}',
   unpairTitle: 'Unpair {{name}}?',
@@ -66,7 +66,7 @@ export const devices = {
     allow: 'Allow',
     deniedTitle: 'Bluetooth access is off',
     deniedMessage: 'Jaeda uses Bluetooth only to reach your band and scale. Allow it in Settings.',
-    unsupportedTitle: 'This phone cannot use Bluetooth devices',
+    unsupportedTitle: 'This phone can’t use Bluetooth devices',
     unsupportedMessage: 'You can still measure at a station or enter results yourself.',
   },
   healthStore: {
@@ -88,7 +88,7 @@ export const devices = {
         'In the Health app, tap your picture, then Apps, then Jaeda, and turn on Steps and Heart Rate.',
     },
     open: 'Open {{name}}',
-    failedTitle: 'Could not read your data',
+    failedTitle: 'We couldn’t read your data',
     failedMessage: 'Nothing is lost. Jaeda tries again at the next sync.',
   },
   weighIn: {

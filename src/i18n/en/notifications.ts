@@ -8,6 +8,6 @@ export const notifications = {
   },
   unclaimedPoints: {
     title: 'You have points waiting',
-    body: 'You finished a mission. Claim its points before they expire.',
+    body: 'You finished a mission. Collect its points before they expire.',
   },
 };

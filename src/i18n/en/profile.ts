@@ -3,7 +3,7 @@ export const profile = {
   purpose: 'We use these details for your reference ranges, BMI and body age.',
   language: 'Language',
   setup: { title: 'Tell us about you', submit: 'Save and start' },
-  edit: { title: 'Edit profile', saved: 'Profile saved.' },
+  edit: { title: 'Edit profile', saved: 'Profile saved' },
   birthDate: {
     label: 'Birth date',
     placeholder: 'Choose a date',

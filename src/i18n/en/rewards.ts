@@ -12,7 +12,7 @@ export const rewards = {
   empty: {
     gifts: {
       title: 'No gifts right now',
-      message: 'Keep your points. New gifts will appear here.',
+      message: 'Your points are safe. New gifts will appear here.',
     },
     redemptions: {
       title: 'No gifts yet',

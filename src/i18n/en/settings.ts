@@ -46,8 +46,7 @@ export const settings = {
   deletion: {
     row: 'Delete account',
     title: 'Delete your account?',
-    message:
-      'All your results, activity, devices, missions and gift codes will be erased for good.',
+    message: 'All your results, activity, devices, missions and vouchers will be erased for good.',
     points: 'Points you will lose',
     gifts_one: '{{count}} pending gift will be cancelled',
     gifts_other: '{{count, number}} pending gifts will be cancelled',

@@ -39,7 +39,7 @@ export const stations = {
   },
   noMatches: {
     title: 'No matching stations',
-    message: 'Try a shorter name, a neighborhood or another measurement.',
+    message: 'Try a shorter name, a neighbourhood or another measurement.',
     action: 'Show all stations',
   },
   empty: {

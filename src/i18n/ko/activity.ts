@@ -12,7 +12,7 @@ export const activity: Translation<typeof en> = {
   },
   noData: '기록 없음',
   empty: {
-    title: { day: '이날은 기록이 없어요', week: '이 주에는 기록이 없어요' },
+    title: { day: '이날은 기록이 없어요', week: '이 기간에는 기록이 없어요' },
     message: '밴드를 차거나 휴대폰의 건강 기록을 연결하면 걸음 수, 심박수, 수면을 볼 수 있어요.',
     action: '기기 설정하기',
   },

@@ -28,7 +28,7 @@ export const auth: Translation<typeof en> = {
     submit: '계속하기',
     resend: '인증번호 다시 받기',
     resendIn: '{{time}} 후에 다시 받기',
-    resent: '새 인증번호를 보냈어요.',
+    resent: '새 인증번호를 보냈어요',
   },
   onboarding: {
     step: '{{stepCount}}단계 중 {{stepNumber}}단계',
@@ -50,7 +50,7 @@ export const auth: Translation<typeof en> = {
       title: '몸이 불편할 때는',
       message: '측정 결과와 상관없이 진료를 받으세요. 위급할 때는 119에 전화하세요.',
     },
-    consent: '의료 관련 안내를 확인했고 동의해요',
+    consent: '의료 안내를 확인했고 동의해요',
     progress: '필수 동의 2개 중 {{checkedCount}}개 선택',
     submit: '동의하고 계속하기',
   },
@@ -62,7 +62,8 @@ export const auth: Translation<typeof en> = {
     },
     purpose: {
       title: '이용 목적',
-      message: '측정 결과와 건강관리지수, 신체 나이를 보여 드리고 미션 달성을 확인하는 데 써요.',
+      message:
+        '측정 결과와 건강관리지수, 신체 나이를 보여 드리고 미션 완료 여부를 확인하는 데 써요.',
     },
     retention: {
       title: '보유 기간',
@@ -87,7 +88,7 @@ export const auth: Translation<typeof en> = {
     empty: '아직 패스키가 없어요',
     unsupported: '이 휴대폰은 패스키를 지원하지 않아요.',
     add: '패스키 추가',
-    added: '패스키를 추가했어요.',
+    added: '패스키를 추가했어요',
     synced: '동기화된 패스키',
     deviceBound: '기기 전용 패스키',
     addedOn: '{{date}} 추가',

@@ -5,8 +5,7 @@ export const devices: Translation<typeof en> = {
   title: '기기',
   priorityNote: '같은 시간에 기록이 겹치면 밴드 기록을 사용해요.',
   samplesRejected_other: '값이 올바르지 않은 기록 {{count, number}}건은 제외했어요.',
-  offline:
-    '오프라인이에요. 새 기록은 나중에 동기화하고, 기기 추가는 인터넷에 연결된 뒤에 할 수 있어요.',
+  offline: '오프라인이에요. 새 기록은 나중에 동기화하고, 기기 연결은 온라인일 때 할 수 있어요.',
   syncNow: '지금 동기화',
   syncNowLabel: '{{name}} 지금 동기화',
   syncing: '동기화 중…',
@@ -16,7 +15,7 @@ export const devices: Translation<typeof en> = {
   battery: '배터리 {{level}}%',
   pair: '연결',
   pairLabel: '{{name}} 연결',
-  paired: '{{name}} 연결을 마쳤어요.',
+  paired: '{{name}} 연결을 마쳤어요',
   pairAgain: '다시 연결',
   pairFailed: '연결하지 못했어요. 기기를 가까이 두고 다시 시도해 주세요.',
   unpair: '연결 해제',
@@ -36,7 +35,7 @@ export const devices: Translation<typeof en> = {
   },
   scale: {
     name: '체성분 체중계',
-    description: '체중, 체지방, 근육량을 기록해요',
+    description: '체중, 체지방률, 골격근량을 기록해요',
     find: '내 체중계 찾기',
     scanning: '체중계를 찾고 있어요',
     scanHint: '체중계에 한 번 올라서서 켜 주세요.',
@@ -96,6 +95,6 @@ export const devices: Translation<typeof en> = {
     message: '지난 체중 {{weight}}\u00a0kg과 차이가 커요. 다른 사람이 체중계를 썼을 수도 있어요.',
     confirm: '네, 저장할게요',
     reject: '제가 아니에요',
-    received: '체중계에서 {{weight}}\u00a0kg을 받았어요.',
+    received: '체중계에서 {{weight}}\u00a0kg 기록을 받았어요',
   },
 };

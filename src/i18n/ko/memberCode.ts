@@ -10,7 +10,7 @@ export const memberCode: Translation<typeof en> = {
   newCodeIn: '{{time}} 후 새 코드로 바뀌어요',
   offlineBanner: '오프라인이에요. 이 코드는 남은 시간 동안 쓸 수 있어요.',
   offline: {
-    title: '회원 코드는 인터넷 연결이 필요해요',
+    title: '회원 코드를 받으려면 인터넷 연결이 필요해요',
     message: '다시 연결되면 바로 코드를 보여 드릴게요.',
   },
   tips: {

@@ -26,7 +26,7 @@ export const operator: Translation<typeof en> = {
     openQueue: '신청 목록 열기',
     catalog: '관리',
     history: '기록',
-    privacy: '운영자는 회원 번호와 선물 신청만 볼 수 있고, 건강 정보는 볼 수 없어요.',
+    privacy: '운영자는 회원 번호와 선물 신청만 볼 수 있고, 건강정보는 볼 수 없어요.',
   },
   stations: {
     title: '측정소',
@@ -106,7 +106,7 @@ export const operator: Translation<typeof en> = {
     points: '보상',
     activeHint: '회원에게 보여요',
     deactivation:
-      '회원에게 이 미션이 더 이상 보이지 않아요. 이미 달성한 회원은 포인트를 받을 수 있어요.',
+      '회원에게 이 미션이 더 이상 보이지 않아요. 이미 완료한 회원은 포인트를 받을 수 있어요.',
   },
   gifts: {
     title: '선물',

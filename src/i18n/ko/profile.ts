@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const profile: Translation<typeof en> = {
   offline: '오프라인이에요. 연결하면 저장할 수 있어요.',
-  purpose: '참고 범위와 BMI, 신체 나이를 계산하는 데 쓰여요.',
+  purpose: '기준 범위와 BMI, 신체 나이를 계산하는 데 쓰여요.',
   language: '언어',
   setup: { title: '기본 정보를 알려 주세요', submit: '저장하고 시작하기' },
-  edit: { title: '프로필 수정', saved: '프로필을 저장했어요.' },
+  edit: { title: '프로필 수정', saved: '프로필을 저장했어요' },
   birthDate: {
     label: '생년월일',
     placeholder: '날짜 선택',

@@ -10,7 +10,7 @@ export const reports: Translation<typeof en> = {
   contents: {
     latest: '최근 수치와 측정한 곳',
     averages: '혈압 평균',
-    trends: '기간 동안의 변화 추이',
+    trends: '기간 내 수치 변화',
   },
   period: '새 링크에 담을 기간',
   months_other: '{{count}}개월',
@@ -50,7 +50,7 @@ export const reports: Translation<typeof en> = {
   },
   export: {
     title: '내 데이터 내보내기',
-    message: '브라우저에서 파일을 내려받아요. 건강 정보가 들어 있으니 안전하게 보관해 주세요.',
+    message: '브라우저에서 파일을 내려받아요. 건강정보가 들어 있으니 안전하게 보관해 주세요.',
     csv: { title: '엑셀용 (CSV)', subtitle: '측정 결과, 활동, 포인트 내역 압축 파일' },
     fhir: { title: '의료 시스템용 (FHIR)', subtitle: '측정 결과를 담은 HL7 FHIR R4 파일' },
     preparing: '다운로드 준비 중',

@@ -61,7 +61,7 @@ export const results: Translation<typeof en> = {
     now: '방금',
     earlier: '이전에',
     date: '날짜',
-    time: '시간',
+    time: '시각',
     timeHint: '0730 또는 07:30처럼 24시간제로 입력해 주세요',
     saved: '결과를 저장했어요',
     errors: {
@@ -71,7 +71,7 @@ export const results: Translation<typeof en> = {
       pair: '두 값을 모두 입력해 주세요.',
       order: '수축기보다 낮아야 해요.',
       time: '07:30처럼 입력해 주세요.',
-      future: '아직 오지 않은 시간이에요.',
+      future: '지금보다 이전 시각을 입력해 주세요.',
     },
   },
 };

@@ -10,7 +10,7 @@ export const rewards: Translation<typeof en> = {
   gift: {
     soldOut: '품절',
     stockLeft: '{{count, number}}개 남음',
-    pointsToGo: '{{points, number}} 부족',
+    pointsToGo: '{{points, number}}\u00a0P 부족',
   },
   empty: {
     gifts: {
@@ -24,11 +24,11 @@ export const rewards: Translation<typeof en> = {
     },
     history: {
       title: '아직 포인트 내역이 없어요',
-      message: '미션에 성공하고 첫 포인트를 받아 보세요.',
+      message: '미션을 완료하고 첫 포인트를 받아 보세요.',
       action: '미션 보기',
     },
   },
-  reasons: { mission: '미션 성공', redemption: '선물 교환', refund: '교환 취소' },
+  reasons: { mission: '미션 완료', redemption: '선물 교환', refund: '신청 취소' },
   redeem: {
     message: '포인트는 바로 차감돼요. 선물이 지급되기 전에는 취소할 수 있어요.',
     insufficient: '{{points}}를 더 모으면 교환할 수 있어요. 미션에 도전해 보세요.',
@@ -37,7 +37,7 @@ export const rewards: Translation<typeof en> = {
     cost: '필요한 포인트',
     balanceAfter: '교환 후 포인트',
     confirm: '{{points}}로 교환하기',
-    done: '선물을 신청했어요.',
+    done: '선물을 신청했어요',
   },
   statuses: { requested: '준비 중', fulfilled: '지급 완료', cancelled: '취소됨' },
   detail: {
@@ -56,6 +56,6 @@ export const rewards: Translation<typeof en> = {
     message: '{{points}}를 바로 돌려받고, {{name}} 선물은 지급되지 않아요.',
     offline: '신청을 취소하려면 인터넷에 연결해 주세요.',
     keep: '그대로 두기',
-    done: '{{points}}를 돌려받았어요.',
+    done: '{{points}}를 돌려받았어요',
   },
 };

@@ -45,7 +45,7 @@ export const settings: Translation<typeof en> = {
   deletion: {
     row: '계정 삭제',
     title: '계정을 삭제할까요?',
-    message: '측정 결과, 활동, 기기, 미션, 선물 코드가 모두 영구히 지워져요.',
+    message: '측정 결과, 활동, 기기, 미션, 쿠폰 번호가 모두 영구히 지워져요.',
     points: '함께 사라지는 포인트',
     gifts_other: '신청 중인 선물 {{count, number}}개가 취소돼요',
     acknowledge: '되돌릴 수 없다는 것을 확인했어요',

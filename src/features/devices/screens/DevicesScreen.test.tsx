@@ -51,7 +51,9 @@ describe('pairing', () => {
     await pressControl('Find my band');
     bluetooth.band.setInRange(false);
     await pressControl('Pair Jaeda Band');
-    expect(screen.getByText('Could not connect. Bring it closer and try again.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('We couldn’t connect. Bring it closer and try again.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the code of a server error', async () => {
@@ -151,7 +153,7 @@ describe('the health store', () => {
     const { healthStore } = await renderScreen(createDeviceStandIns());
     jest.spyOn(healthStore, 'readHourlySteps').mockRejectedValue(new Error('quota exceeded'));
     await pressControl(/Health Connect/, 'switch');
-    expect(screen.getByText('Could not read your data')).toBeOnTheScreen();
+    expect(screen.getByText('We couldn’t read your data')).toBeOnTheScreen();
   });
 
   it.each([
