@@ -14,8 +14,8 @@
   </g>
   {{end}}
   {{with .NormalLimits}}<path class="normal-limit" d="{{.}}"/>{{end}}
-  {{range $index, $series := .Series}}
-  <g class="series series-{{$index}}">
+  {{range .Series}}
+  <g class="series">
     {{if not $.IsDense}}<path class="line" d="{{.Line}}"/>{{end}}
     <path class="dots" d="{{.Dots}}"/>
     {{with .ManualDots}}<path class="manual-dots" d="{{.}}"/>{{end}}

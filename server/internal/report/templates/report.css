@@ -285,7 +285,8 @@ figcaption small {
   stroke-linecap: round;
   stroke-linejoin: round;
 }
-.series-1 {
+/* Systolic, the first of two series. */
+.series:has(+ .series) {
   stroke: var(--secondary);
 }
 .line {

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, showErrorToast, Text } from '../../../components';
+import { createStyles } from '../../../hooks/createStyles';
 import { useDependencies } from '../../../platform/dependencies';
 import type { Schemas } from '../../../services/api/types';
 
@@ -14,6 +15,7 @@ const EMERGENCY_URL = 'tel:119';
 
 export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactElement | null {
   const { t } = useTranslation(['results', 'reports']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const { links } = useDependencies();
 
@@ -51,3 +53,7 @@ export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactEl
     </Notice>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  reportButton: { backgroundColor: colors.card },
+}));
