@@ -8,7 +8,10 @@ const eventEmitter = { addListener: jest.fn(), removeListeners: jest.fn() };
 
 export const keychainItems = new Map<string, string>();
 
-export const splashModule = { getConstants: () => ({}), hide: jest.fn(async () => undefined) };
+export const splashModule = {
+  getConstants: (): object => ({}),
+  hide: jest.fn(async () => undefined),
+};
 
 export const healthConnectModule = { getSdkStatus: jest.fn(async () => 3) };
 
