@@ -72,6 +72,17 @@ func (s *Server) StartInstance(overrides ...Environment) *Server {
 	return startServer(s.t, s.environment.merge(overrides), s.Clock, s.Mailbox)
 }
 
+// GetEnvironment returns the instance's configuration variables, with overrides applied.
+func (s *Server) GetEnvironment(overrides ...Environment) Environment {
+	return s.environment.merge(overrides)
+}
+
+// WithURL returns a copy whose clients reach another instance on the same database, at url.
+func (s Server) WithURL(url string) *Server {
+	s.URL = url
+	return &s
+}
+
 func startServer(t *testing.T, environment Environment, clock *clocktest.Clock, mailbox *Mailbox) *Server {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
@@ -109,7 +120,7 @@ func (s *Server) serve(listener net.Listener) {
 		serveError = s.App.ServeAPI(ctx, listener)
 	}()
 	s.stop = func() {
-		s.httpClient.CloseIdleConnections()
+		s.CloseIdleConnections()
 		cancel()
 		<-done
 	}
@@ -118,6 +129,11 @@ func (s *Server) serve(listener net.Listener) {
 		require.NoError(s.t, serveError)
 		require.NoError(s.t, s.App.Close())
 	})
+}
+
+// CloseIdleConnections closes the clients' unused connections, for which a graceful shutdown waits 5 s.
+func (s *Server) CloseIdleConnections() {
+	s.httpClient.CloseIdleConnections()
 }
 
 // Stop shuts the instance down gracefully and waits for it.

@@ -45,7 +45,7 @@ func Open(cfg config.Database, clock clock.Clock, logger *slog.Logger) (*gorm.DB
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                clock.Now,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+		Logger: gormlogger.NewSlogLogger(slog.New(cancellationFilter{logger.Handler()}), gormlogger.Config{
 			LogLevel:                  gormlogger.Warn,
 			SlowThreshold:             slowQueryThreshold,
 			ParameterizedQueries:      true,
@@ -78,6 +78,8 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	}
 	// Casts between date and timestamptz must not depend on the database server's zone.
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	// Otherwise an instance that loses power or network keeps its row locks until TCP gives up, hours later.
+	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	return connectionConfig, nil
 }
 

@@ -85,6 +85,15 @@ func TestEveryForeignKeyToUsersIsIndexed(t *testing.T) {
 	assert.Empty(t, unindexedConstraints)
 }
 
+func TestAbandonedTransactionHasATimeout(t *testing.T) {
+	db := openDatabase(t, databasetest.CreateEmpty(t), slog.DiscardHandler)
+
+	var timeout string
+	require.NoError(t, db.Raw("SHOW idle_in_transaction_session_timeout").Scan(&timeout).Error)
+
+	assert.Equal(t, "30s", timeout)
+}
+
 func TestTerminatedConnectionIsUnavailableButASyntaxErrorIsNot(t *testing.T) {
 	db := openDatabase(t, databasetest.CreateEmpty(t), slog.DiscardHandler)
 

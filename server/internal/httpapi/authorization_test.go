@@ -17,8 +17,8 @@ import (
 // listRoutesNotRefusedWith calls every bearer route, each with a user of its own because some sign out.
 func listRoutesNotRefusedWith(errorCode string, createClient func() *apitest.Client) []string {
 	var routeNames []string
-	for _, route := range listContractRoutes() {
-		if route.takesBearerToken() && createClient().SendJSON(route.method, route.path, nil).GetErrorCode() != errorCode {
+	for _, route := range apitest.ListRoutes() {
+		if route.TakesBearerToken() && createClient().SendJSON(route.Method, route.Path, nil).GetErrorCode() != errorCode {
 			routeNames = append(routeNames, route.String())
 		}
 	}
@@ -31,14 +31,14 @@ func TestEveryOperatorRouteRefusesMembersAndAnonymousCallers(t *testing.T) {
 	member, operator := server.CreateMember(), server.CreateOperator()
 
 	routeCount := 0
-	for _, route := range listContractRoutes() {
-		if !strings.HasPrefix(route.path, "/operator") {
+	for _, route := range apitest.ListRoutes() {
+		if !strings.HasPrefix(route.Path, "/operator") {
 			continue
 		}
 		routeCount++
-		assert.Equal(t, "token_invalid", server.NewClient().SendJSON(route.method, route.path, nil).GetErrorCode(), route)
-		assert.Equal(t, "operator_required", member.SendJSON(route.method, route.path, nil).GetErrorCode(), route)
-		assert.Contains(t, []int{200, 400, 404}, operator.SendJSON(route.method, route.path, nil).Status, route)
+		assert.Equal(t, "token_invalid", server.NewClient().SendJSON(route.Method, route.Path, nil).GetErrorCode(), route)
+		assert.Equal(t, "operator_required", member.SendJSON(route.Method, route.Path, nil).GetErrorCode(), route)
+		assert.Contains(t, []int{200, 400, 404}, operator.SendJSON(route.Method, route.Path, nil).Status, route)
 	}
 	assert.GreaterOrEqual(t, routeCount, 14)
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"math"
 	"net/http"
@@ -16,6 +17,9 @@ import (
 const (
 	failureKey     = "failure"
 	isTruncatedKey = "isTruncated"
+
+	// statusClientClosedRequest is nginx's status for the same case. It appears only in the log and the metrics.
+	statusClientClosedRequest = 499
 )
 
 var statusByCode = map[apperror.Code]int{
@@ -57,6 +61,12 @@ var statusByCode = map[apperror.Code]int{
 
 // writeError ends the request with err. It is the only place that writes an error response.
 func writeError(c *gin.Context, err error) {
+	if isCancelledByClient(c.Request.Context(), err) {
+		c.Set(isTruncatedKey, true)
+		c.Status(statusClientClosedRequest)
+		c.Abort()
+		return
+	}
 	failure := toCodedError(c.Request.Context(), err)
 	c.Set(failureKey, failure)
 	if c.Writer.Written() {
@@ -79,13 +89,23 @@ func writeError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(statusByCode[failure.Code], body)
 }
 
+// isCancelledByClient reports whether err only results from the client's closing its connection.
+func isCancelledByClient(ctx context.Context, err error) bool {
+	if !errors.Is(ctx.Err(), context.Canceled) {
+		return false
+	}
+	// database/sql and pgx report a cancellation as a finished transaction or a broken connection too.
+	return errors.Is(err, context.Canceled) ||
+		(apperror.GetCode(err) == "" && (errors.Is(err, sql.ErrTxDone) || database.IsUnavailable(err)))
+}
+
 func toCodedError(ctx context.Context, err error) *apperror.Error {
 	if coded, ok := errors.AsType[*apperror.Error](err); ok {
 		return coded
 	}
 	switch {
 	case ctx.Err() != nil || errors.Is(err, context.DeadlineExceeded):
-		return apperror.New(apperror.ServiceUnavailable, "the request timed out or was cancelled").WithCause(err)
+		return apperror.New(apperror.ServiceUnavailable, "the request timed out").WithCause(err)
 	case database.IsUnavailable(err):
 		return apperror.New(apperror.ServiceUnavailable, "the database is unavailable").WithCause(err)
 	default:

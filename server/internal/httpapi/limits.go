@@ -14,6 +14,8 @@ import (
 const (
 	maxJSONBodyBytes        = 64 << 10
 	maxSampleBatchBodyBytes = 2 << 20
+	// A decoded value takes up to 400 bytes, however short its text. A full sample batch has 35,000.
+	maxJSONValueCount = 64 << 10
 	// Five files of 10 MiB, and 1 MiB for the payload and the part headers.
 	maxMultipartBodyBytes = 51 << 20
 
@@ -54,8 +56,12 @@ func limitDuration(cfg config.Config) gin.HandlerFunc {
 
 		// These fail only on a closed connection, which the next read or write reports.
 		connection := http.NewResponseController(c.Writer)
-		_ = connection.SetReadDeadline(deadline)
 		_ = connection.SetWriteDeadline(deadline.Add(errorWriteTimeout))
+		// Without a body, net/http is already reading ahead. If that read timed out, it would
+		// cancel the context of every later request on this connection.
+		if c.Request.Body != http.NoBody {
+			_ = connection.SetReadDeadline(deadline)
+		}
 
 		ctx, cancel := context.WithDeadline(c.Request.Context(), deadline)
 		defer cancel()

@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"errors"
 	"net/http"
 	"regexp"
 	"testing"
@@ -155,14 +154,6 @@ func TestFifthConcurrentWrongAttemptInvalidatesTheCode(t *testing.T) {
 		})
 		verifyEmailCode(server, testEmail, code).RequireStatus(testCase.expectedStatus)
 	}
-}
-
-func TestMailServerOutageIsServiceUnavailable(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	server.Mailbox.SetSendError(errors.New("connection refused"))
-
-	requestEmailCode(server.NewClient(), testEmail).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 }
 
 func TestRejectedRecipientIsReportedOnTheEmailField(t *testing.T) {

@@ -50,19 +50,35 @@ func validateRequest(c *gin.Context) error {
 			return toValidationError(parameter.Value.Name, err)
 		}
 	}
-	if route.Operation.RequestBody == nil {
+	if route.Operation.RequestBody == nil && c.Request.Body == http.NoBody {
 		return nil
+	}
+
+	maxBytes := getMaxBodyBytes(c)
+	if c.Request.ContentLength > maxBytes {
+		return toBodyError(&http.MaxBytesError{Limit: maxBytes})
+	}
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+	if route.Operation.RequestBody == nil {
+		return validateUnusedBody(c.Request.Body)
 	}
 	return validateBody(c, input)
 }
 
-func validateBody(c *gin.Context, input *openapi3filter.RequestValidationInput) error {
-	request, maxBytes := c.Request, getMaxBodyBytes(c)
-	if request.ContentLength > maxBytes {
-		return toBodyError(&http.MaxBytesError{Limit: maxBytes})
+// validateUnusedBody accepts well-formed JSON, which some clients send with every POST.
+func validateUnusedBody(body io.Reader) error {
+	data, err := io.ReadAll(body)
+	if err != nil {
+		return toBodyError(err)
 	}
-	request.Body = http.MaxBytesReader(c.Writer, request.Body, maxBytes)
+	if len(data) == 0 {
+		return nil
+	}
+	return validateJSONText(data)
+}
 
+func validateBody(c *gin.Context, input *openapi3filter.RequestValidationInput) error {
+	request := c.Request
 	// Media types ignore case, but the generated code compares them exactly.
 	mediaType, parameters, err := mime.ParseMediaType(request.Header.Get("Content-Type"))
 	if err != nil || (mediaType != gin.MIMEJSON && !hasMultipartBody(c)) {
@@ -136,10 +152,18 @@ func validateJSONText(data []byte) error {
 	if !utf8.Valid(data) || containsEscapedNUL(data) {
 		return apperror.New(apperror.RequestInvalid, "the JSON text must be UTF-8 without NUL characters")
 	}
+	if estimateValueCount(data) > maxJSONValueCount {
+		return apperror.New(apperror.RequestTooLarge, "the JSON text has more than %d values", maxJSONValueCount)
+	}
 	if err := json.Unmarshal(data, &json.RawMessage{}); err != nil {
 		return apperror.New(apperror.RequestInvalid, "the JSON text is malformed: %v", err)
 	}
 	return nil
+}
+
+// estimateValueCount returns an upper bound: one of these characters precedes every nested value.
+func estimateValueCount(data []byte) int {
+	return bytes.Count(data, []byte(",")) + bytes.Count(data, []byte("[")) + bytes.Count(data, []byte("{"))
 }
 
 func containsEscapedNUL(data []byte) bool {

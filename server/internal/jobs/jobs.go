@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -34,20 +35,24 @@ func NewScheduler(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *
 	return &Scheduler{db: db, clock: clock, logger: logger, metrics: metrics}
 }
 
-// Run runs jobs on schedule until ctx ends, then waits for those in progress.
+// Run runs the jobs that are due and then follows their schedule, so that a restart skips no period.
+// When ctx ends, it waits for the jobs in progress.
 func (s *Scheduler) Run(ctx context.Context, jobs []Job) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(s.logger.Handler(), slog.LevelError))
 	runner := cron.New(cron.WithChain(cron.Recover(cronLogger)))
+	var firstRuns sync.WaitGroup
 	for _, job := range jobs {
-		runner.Schedule(periodSchedule(job.Interval), cron.FuncJob(func() {
+		entryID := runner.Schedule(periodSchedule(job.Interval), cron.FuncJob(func() {
 			if err := s.RunIfDue(ctx, job); err != nil && ctx.Err() == nil {
 				s.logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 			}
 		}))
+		firstRuns.Go(runner.Entry(entryID).WrappedJob.Run)
 	}
 	runner.Start()
 	<-ctx.Done()
 	<-runner.Stop().Done()
+	firstRuns.Wait()
 }
 
 // RunIfDue runs job unless an instance has already started it in the current
@@ -66,8 +71,10 @@ func (s *Scheduler) RunIfDue(ctx context.Context, job Job) error {
 		return fmt.Errorf("claim the period: %w", claim.Error)
 	}
 	if claim.RowsAffected == 0 {
+		s.logger.DebugContext(ctx, "job skipped", "job", job.Name, "period_start", periodStart)
 		return nil
 	}
+	s.logger.InfoContext(ctx, "job started", "job", job.Name, "period_start", periodStart)
 	err := job.Run(ctx)
 	s.metrics.RecordJobRun(job.Name, err)
 	return err

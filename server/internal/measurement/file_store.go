@@ -113,12 +113,18 @@ func (s *FileStore) OpenFile(ctx context.Context, fileID uuid.UUID) (File, io.Re
 }
 
 // DiscardUnattachedFiles removes those of files that no upload has attached, also when the request
-// was cancelled. What it fails to remove is left to RemoveQueuedFiles.
+// was cancelled. What it fails to remove before the deadline of ctx is left to RemoveQueuedFiles.
 func (s *FileStore) DiscardUnattachedFiles(ctx context.Context, files []File) {
 	if len(files) == 0 {
 		return
 	}
-	s.logFailure(ctx, s.removeFiles(context.WithoutCancel(ctx), "file_id IN ?", listFileIDs(files)))
+	removalContext := context.WithoutCancel(ctx)
+	if deadline, ok := ctx.Deadline(); ok {
+		var cancel context.CancelFunc
+		removalContext, cancel = context.WithDeadline(removalContext, deadline)
+		defer cancel()
+	}
+	s.logFailure(ctx, s.removeFiles(removalContext, "file_id IN ?", listFileIDs(files)))
 }
 
 // RemoveQueuedFiles removes the files of deleted sessions and accounts, and of interrupted uploads.
