@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-
 import { Button } from './Button';
 
 beforeEach(() => jest.useFakeTimers());

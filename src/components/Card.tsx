@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { radius, spacing, type Tone } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useTheme } from '../hooks/useTheme';

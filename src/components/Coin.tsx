@@ -1,7 +1,6 @@
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { lightTheme, radius } from '../constants/theme';
 import { GradientFill } from './GradientFill';
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Tone } from '../constants/theme';
 import { Button } from './Button';
 import { InlineError } from './ErrorState';

@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the screen closes, by any means, while its form has unsaved changes. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { createStyles } from '../hooks/createStyles';
 
 export function Divider(): ReactElement {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { radius, spacing, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Button, type ButtonProps } from './Button';

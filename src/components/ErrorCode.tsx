@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { spacing } from '../constants/theme';
 import { Row } from './Row';
 import { Text } from './Text';

@@ -4,7 +4,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeError } from '../i18n/describeError';
 import { EmptyState } from './EmptyState';

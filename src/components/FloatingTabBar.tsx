@@ -9,7 +9,6 @@ import Target from 'lucide-react-native/icons/target';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useTheme } from '../hooks/useTheme';

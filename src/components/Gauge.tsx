@@ -7,7 +7,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-
 import { durations } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 

@@ -1,7 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-
 import type { Gradient } from '../constants/theme';
 
 interface GradientFillProps {

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useTheme } from '../hooks/useTheme';
 import { getTextColor, type TextColor } from './Text';
 

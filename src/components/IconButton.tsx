@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
 import { MIN_TOUCH_SIZE, radius, type Tone } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { Icon, type IconComponent } from './Icon';

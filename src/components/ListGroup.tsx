@@ -1,6 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../constants/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { spacing, type Tone } from '../constants/theme';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { Icon, type IconComponent } from './Icon';

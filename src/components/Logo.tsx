@@ -1,7 +1,6 @@
 import GaugeIcon from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useTheme } from '../hooks/useTheme';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';

@@ -2,7 +2,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-
 import { spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useIsOnline } from '../hooks/useIsOnline';

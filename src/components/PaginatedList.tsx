@@ -2,7 +2,6 @@ import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/fl
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-
 import { spacing } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';

@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { BAND_TONES, spacing, type Band, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconComponent } from './Icon';

@@ -8,7 +8,6 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useFormatters } from '../hooks/useFormatters';

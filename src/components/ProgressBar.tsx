@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
 import { durations, radius, type Tone } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useTheme } from '../hooks/useTheme';

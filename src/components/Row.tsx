@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-
 import { spacing } from '../constants/theme';
 
 interface RowProps extends ViewProps {

@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useBottomClearance } from '../hooks/useBottomClearance';

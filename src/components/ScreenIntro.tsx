@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../constants/theme';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';

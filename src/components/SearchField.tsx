@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-
 import { fonts, MIN_TOUCH_SIZE, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useTheme } from '../hooks/useTheme';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
 import { durations, MIN_TOUCH_SIZE, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { Text } from './Text';

@@ -6,7 +6,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useScrollOverflow } from '../hooks/useScrollOverflow';

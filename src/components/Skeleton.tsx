@@ -12,7 +12,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
 import { radius as radii, spacing } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Card } from './Card';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
 import { durations, radius } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { ListRow, type ListRowProps } from './ListRow';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-
 import { fonts, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useTheme } from '../hooks/useTheme';

@@ -5,7 +5,6 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { useAnnouncement } from '../hooks/useAnnouncement';

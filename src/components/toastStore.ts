@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-
 import { describeError } from '../i18n/describeError';
 
 export interface Toast {

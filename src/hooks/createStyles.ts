@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { darkTheme, lightTheme, type Theme } from '../constants/theme';
 import { useTheme } from './useTheme';
 

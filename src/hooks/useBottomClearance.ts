@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { spacing } from '../constants/theme';
 
 /** Returns the bottom padding that keeps content above the tab bar, or else the home indicator. */

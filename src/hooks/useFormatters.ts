@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { createFormatters, type Formatters } from '../utils/formatters';
 
 const koreanFormatters = createFormatters('ko');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
-
 import { useIsOnline } from './useIsOnline';
 import { useTheme } from './useTheme';
 

@@ -1,5 +1,4 @@
 import { useColorScheme } from 'react-native';
-
 import { darkTheme, lightTheme, type Theme } from '../constants/theme';
 
 export function useTheme(): Theme {

@@ -3,7 +3,6 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
 import { en } from './en';
 import { ko } from './ko';
 

@@ -1,6 +1,6 @@
 import { ActivityScreen } from '../features/activity';
-import { DevicesScreen } from '../features/devices';
 import { PasskeysScreen } from '../features/auth';
+import { DevicesScreen } from '../features/devices';
 import { ScoreBreakdownScreen } from '../features/home';
 import { MemberCodeScreen } from '../features/memberCode';
 import { EditProfileScreen } from '../features/profile';

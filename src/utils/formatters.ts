@@ -6,7 +6,6 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { parseISO } from 'date-fns/parseISO';
-
 import { i18n, type Language } from '../i18n';
 
 /** A `Date`, an RFC 3339 instant, or a `YYYY-MM-DD` date, which no time zone shifts. */

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-
 import { radius, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useTheme } from '../../hooks/useTheme';

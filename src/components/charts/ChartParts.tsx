@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
-
 import { fonts, radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Row } from '../Row';

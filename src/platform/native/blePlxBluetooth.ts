@@ -1,6 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { BleError, BleErrorCode, BleManager, State, type Device } from 'react-native-ble-plx';
-
 import {
   UnknownPeripheralError,
   type Bluetooth,

@@ -11,7 +11,6 @@ import {
   SdkAvailabilityStatus,
   type RecordResult,
 } from 'react-native-health-connect';
-
 import type { HealthStore, HealthStoreAccess, StepBucket, TimeRange } from '../healthStore';
 
 type ReadType = 'Steps' | 'HeartRate';

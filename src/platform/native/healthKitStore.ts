@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
 import AppleHealthKit, { type HealthInputOptions, type HealthValue } from 'react-native-health';
-
 import type { HealthStore, TimeRange } from '../healthStore';
 
 const HEALTH_APP_URL = 'x-apple-health://';

@@ -4,8 +4,8 @@ import {
   type PersistedClient,
   type Persister,
 } from '@tanstack/react-query-persist-client';
-import type { KeyValueStore } from '../../platform/storage';
 import { DAY_MS } from '../../constants/time';
+import type { KeyValueStore } from '../../platform/storage';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 

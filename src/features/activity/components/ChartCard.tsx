@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Row, Text, type IconComponent } from '../../../components';
 import { spacing, type Tone } from '../../../constants/theme';
-import type { Period } from '../hooks/usePeriod';
 import type { Schemas } from '../../../services/api/types';
+import type { Period } from '../hooks/usePeriod';
 
 /** What each metric's card receives. */
 export interface ActivityCardProps {

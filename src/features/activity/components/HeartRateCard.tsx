@@ -6,8 +6,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
 import { combineHeartRates, type HeartRateSummary } from '../utils/summaries';
 import { createTimeSlots } from '../utils/timeSlots';
-import { ColumnChart, type Column } from './ColumnChart';
 import { ChartCard, type ActivityCardProps } from './ChartCard';
+import { ColumnChart, type Column } from './ColumnChart';
 
 const DOMAIN_PADDING_BPM = 8;
 const MAX_BAR_WIDTH = 10;

@@ -5,8 +5,8 @@ import { Pill } from '../../../components';
 import { BAND_TONES } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { computeAverage } from '../utils/summaries';
-import { Hypnogram } from './Hypnogram';
 import { ChartCard, type ActivityCardProps } from './ChartCard';
+import { Hypnogram } from './Hypnogram';
 import { StageBreakdown } from './StageBreakdown';
 import { WeeklySleepChart } from './WeeklySleepChart';
 

@@ -7,8 +7,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
 import { computeAverage } from '../utils/summaries';
 import { createTimeSlots } from '../utils/timeSlots';
-import { ColumnChart, type Column } from './ColumnChart';
 import { ChartCard, type ActivityCardProps } from './ChartCard';
+import { ColumnChart, type Column } from './ColumnChart';
 
 const MIN_HOURLY_SCALE = 100;
 

@@ -16,9 +16,9 @@ import { usePeriod } from '../hooks/usePeriod';
 import { hasActivityData } from '../utils/summaries';
 
 const CARDS = [
-  { metric: 'steps', MetricCard: StepsCard },
-  { metric: 'sleep', MetricCard: SleepCard },
-  { metric: 'heartRate', MetricCard: HeartRateCard },
+  { metric: 'steps', ActivityCard: StepsCard },
+  { metric: 'sleep', ActivityCard: SleepCard },
+  { metric: 'heartRate', ActivityCard: HeartRateCard },
 ];
 
 export function ActivityScreen(): ReactElement {
@@ -49,8 +49,8 @@ export function ActivityScreen(): ReactElement {
         {activity =>
           hasActivityData(activity.days) ? (
             // The key clears a chart's selection when the period changes.
-            cards.map(({ metric, MetricCard }) => (
-              <MetricCard
+            cards.map(({ metric, ActivityCard }) => (
+              <ActivityCard
                 key={`${metric}/${period.from}/${period.to}`}
                 activity={activity}
                 period={period}

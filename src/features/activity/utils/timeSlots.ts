@@ -1,7 +1,7 @@
+import { HOUR_MS } from '../../../constants/time';
 import type { Formatters } from '../../../utils/formatters';
 import type { PeriodLength } from './periods';
 import type { ActivityDay, HeartRateSummary } from './summaries';
-import { HOUR_MS } from '../../../constants/time';
 
 const HOURS_PER_AXIS_LABEL = 6;
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../constants/time';
 import type { GattConnection } from '../../../platform/bluetooth';
 import { computeBackoffMs } from '../../../utils/backoff';
 import { downloadHistory, hasHistoryService, prepareBand } from '../drivers/bandHistory';
@@ -9,7 +10,6 @@ import { DeviceLink } from './DeviceLink';
 import { recordDeviceSync, type Device } from './deviceService';
 import { enqueueSamples, type Sample } from './queueKinds';
 import type { SyncContext } from './syncContext';
-import { MINUTE_MS } from '../../../constants/time';
 
 /** A band that is taken off stays connected but stops sending valid rates. */
 const LIVE_HEART_RATE_TIMEOUT_MS = 15_000;

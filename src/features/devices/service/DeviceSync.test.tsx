@@ -13,10 +13,10 @@ import {
   renderWithDeviceSync,
 } from '../../../../dev/testing/renderDevices';
 import { Button, Text } from '../../../components';
+import { MINUTE_MS } from '../../../constants/time';
 import { useLiveHeartRate, useSyncNow } from '../hooks/useDeviceSync';
 import { RECORD_TYPE } from '../protocol/bandFrames';
 import { GATT } from '../protocol/gattAddresses';
-import { MINUTE_MS } from '../../../constants/time';
 
 const NOW = new Date('2027-01-10T03:00:00Z');
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../constants/time';
 import type { BodyProfile } from '../drivers/scaleConsent';
 import { BandSync } from './BandSync';
 import { BluetoothMonitor } from './BluetoothMonitor';
@@ -7,7 +8,6 @@ import { HealthStoreSync } from './HealthStoreSync';
 import { createScaleLink } from './scaleLink';
 import type { SyncContext } from './syncContext';
 import { WeighInRecorder } from './WeighInRecorder';
-import { MINUTE_MS } from '../../../constants/time';
 
 const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 

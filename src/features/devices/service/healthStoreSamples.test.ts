@@ -1,11 +1,11 @@
 import fc from 'fast-check';
+import { HOUR_MS } from '../../../constants/time';
 import {
   computeReadRange,
   createHeartRateSamples,
   createStepSamples,
   selectChangedSamples,
 } from './healthStoreSamples';
-import { HOUR_MS } from '../../../constants/time';
 
 const NOW_MS = Date.parse('2027-01-10T03:20:00Z');
 const HOUR_START_MS = Date.parse('2027-01-10T03:00:00Z');

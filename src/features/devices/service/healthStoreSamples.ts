@@ -1,7 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../constants/time';
 import type { HeartRateReading, StepBucket, TimeRange } from '../../../platform/healthStore';
 import { MAX_BPM, MIN_BPM } from '../protocol/heartRateFrame';
 import type { Sample } from './queueKinds';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../constants/time';
 
 const FIRST_READ_MS = 30 * DAY_MS;
 /** A watch delivers its data to the store late. */

@@ -1,6 +1,6 @@
 import { v4 as generateId, v5 as deriveId } from 'uuid';
-import type { WeighIn } from '../drivers/WeighInAssembler';
 import { DAY_MS, MINUTE_MS } from '../../../constants/time';
+import type { WeighIn } from '../drivers/WeighInAssembler';
 
 const WEIGH_IN_NAMESPACE = '5f0c2b7e-8d34-4c61-a9e2-71b6d3f4a8c0';
 const REPEAT_WINDOW_MS = 10 * MINUTE_MS;

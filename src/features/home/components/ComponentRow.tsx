@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { IconTile, Pill, Row, Text } from '../../../components';
 import { BAND_TONES, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ListGroup, ListRow } from '../../../components';
 
 interface GettingStartedProps {

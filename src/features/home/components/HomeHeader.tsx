@@ -3,7 +3,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton, PointsBadge, Row, TabHeader } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';

@@ -4,7 +4,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card, Icon, Notice, Row, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';

@@ -5,12 +5,11 @@ import Moon from 'lucide-react-native/icons/moon';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card, IconTile, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useToday } from '../../../hooks/useToday';
 import { useScaledWidth } from '../../../hooks/useScaledWidth';
+import { useToday } from '../../../hooks/useToday';
 import { useLiveHeartRate } from '../../devices';
 import type { HomeSummary } from '../utils/homeSummary';
 

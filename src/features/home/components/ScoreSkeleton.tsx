@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card, Divider, Gauge, Row, Skeleton } from '../../../components';
 import { radius } from '../../../constants/theme';
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schemas } from '../../../services/api/types';
 import { useReadingText } from '../../results';

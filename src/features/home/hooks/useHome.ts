@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
 import { getRecoveryIntervalMs } from '../../../services/query/queryClient';

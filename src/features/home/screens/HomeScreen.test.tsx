@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
+import { buildHome } from '../../../../dev/testing/home';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { buildScore, buildSession } from '../../../../dev/testing/results';
 import type { Schemas } from '../../../services/api/types';
 import { HomeScreen } from './HomeScreen';
-import { buildHome } from '../../../../dev/testing/home';
 
 function renderHome(
   overrides: Partial<Schemas['Home']> = {},

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button, QueryState, Screen, SectionHeader, SkeletonList } from '../../../components';
 import { useSyncNow } from '../../devices';
 import { TodayMissionsCard } from '../../missions';

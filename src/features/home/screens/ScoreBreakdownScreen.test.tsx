@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { buildScore } from '../../../../dev/testing/results';

@@ -5,7 +5,6 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Moon from 'lucide-react-native/icons/moon';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import Weight from 'lucide-react-native/icons/weight';
-
 import type { IconComponent } from '../../../components';
 import type { Schemas } from '../../../services/api/types';
 

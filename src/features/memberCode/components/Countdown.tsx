@@ -2,7 +2,6 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Icon, ProgressBar, Row, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';

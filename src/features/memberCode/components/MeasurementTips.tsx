@@ -4,7 +4,6 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Card, IconTile, Row, SectionHeader, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 

@@ -4,7 +4,6 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Button, Icon, Notice, Row, Text } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';

@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-
 import { useApi } from '../../../services/api/useApi';
 import { issueMemberCode, type IssuedCode } from '../service/memberCodeService';
 

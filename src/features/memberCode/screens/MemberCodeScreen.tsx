@@ -1,7 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton, Screen, StackHeader } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSinglePress } from '../../../hooks/useSinglePress';

@@ -10,7 +10,6 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-
 import { Coin, Text } from '../../../components';
 import { radius, spacing, type Tone } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';

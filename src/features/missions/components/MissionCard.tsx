@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card, ProgressBar, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
 import { spacing } from '../../../constants/theme';

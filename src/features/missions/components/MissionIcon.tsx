@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-
 import { IconTile } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
 import { useTheme } from '../../../hooks/useTheme';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { SectionHeader } from '../../../components';
+import { MINUTE_MS } from '../../../constants/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import type { Mission } from '../utils/periods';
 import { MissionCard } from './MissionCard';
-import { MINUTE_MS } from '../../../constants/time';
 
 const DAY_MINUTES = 24 * 60;
 

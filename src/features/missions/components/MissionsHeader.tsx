@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { OfflineBanner, PointsBadge, TabHeader } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useCurrentUserSelector } from '../../../services/account/useCurrentUser';

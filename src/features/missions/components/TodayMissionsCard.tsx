@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Card, ProgressBar, Row, SectionHeader, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
 import { spacing } from '../../../constants/theme';

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-
 import { showErrorToast } from '../../../components';
 import { updateCurrentUser } from '../../../services/account/useCurrentUser';
 import type { ApiError } from '../../../services/api/ApiError';

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-
 import type { QuerySnapshot } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import type { ApiError } from '../../../services/api/ApiError';

@@ -1,5 +1,4 @@
 import { v4 as generateId } from 'uuid';
-
 import { showErrorToast } from '../../../components';
 import { useOfflineQueue, usePendingEntries } from '../../../services/queue/useOfflineQueue';
 import { missionTapKind, type MissionTap } from '../service/missionTapKind';

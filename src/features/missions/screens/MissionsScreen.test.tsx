@@ -1,15 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { StubError } from '../../../../dev/standIns/StubApi';
 import { buildMission, buildMissionBoard } from '../../../../dev/testing/missions';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { DAY_MS } from '../../../constants/time';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 import { MissionIcon } from '../components/MissionIcon';
 import { missionTapKind, type MissionTap } from '../service/missionTapKind';
 import type { Mission } from '../utils/periods';
 import { MissionsScreen } from './MissionsScreen';
-import { DAY_MS } from '../../../constants/time';
 
 // Each mission card renders one MissionIcon, so its calls count the renders of the cards.
 jest.mock('../components/MissionIcon', () => ({ MissionIcon: jest.fn(() => null) }));

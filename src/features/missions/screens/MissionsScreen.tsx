@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import {
   Card,
   EmptyState,

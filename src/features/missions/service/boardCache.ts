@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-
 import type { MissionBoard } from '../utils/periods';
 
 /** The one cached board. `GET /missions`, `GET /home` and the response to a tap all write it. */

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-
 import type { Schemas } from '../../../services/api/types';
 
 export type Mission = Schemas['MissionProgress'];

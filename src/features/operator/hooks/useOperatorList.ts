@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
-import type { PageRequest } from '../service/operatorService';
 import {
   buildPaginationOptions,
   flattenPages,
   type CursorPage,
 } from '../../../services/query/pagination';
+import type { PageRequest } from '../service/operatorService';
 
 const SEARCH_DEBOUNCE_MS = 300;
 

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as generateId } from 'uuid';
-import type { ApiClient } from '../../../services/api/client';
 import type { ApiError } from '../../../services/api/ApiError';
+import type { ApiClient } from '../../../services/api/client';
 import { useApi } from '../../../services/api/useApi';
 import { invalidateRoots, type QueryRoot } from '../../../services/query/queryRoots';
 

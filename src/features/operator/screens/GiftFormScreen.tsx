@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipGroup, FormTextField } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActiveField, LabeledField, SegmentedField } from '../components/FormControls';
 import { RecordFormScreen } from '../components/RecordFormScreen';
-import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveGift, type GiftInput } from '../service/operatorService';
 import {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, FormTextField, Pill, Row, Text } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/types';
 import { ActiveField, SegmentedField } from '../components/FormControls';
 import { RecordFormScreen } from '../components/RecordFormScreen';
-import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useOperatorMutation } from '../hooks/useOperatorMutation';
 import { saveMission } from '../service/operatorService';
 import {

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
-import { pickChangedFields } from '../utils/pickChangedFields';
 import type { CursorPage } from '../../../services/query/pagination';
+import { pickChangedFields } from '../utils/pickChangedFields';
 
 export type OperatorStation = Schemas['OperatorStation'];
 export type OperatorMission = Schemas['OperatorMission'];

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, InlineError, Screen, StackHeader, Text } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useSaveProfileChanges } from '../hooks/useSaveProfile';
-import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);

@@ -3,7 +3,6 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-
 import { InlineError, ListGroup, ListRow, Sheet, showToast, Text } from '../../../components';
 import { useTheme } from '../../../hooks/useTheme';
 import { useExport } from '../hooks/useExport';

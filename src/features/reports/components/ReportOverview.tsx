@@ -4,7 +4,6 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Card, IconTile, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConfirmSheet, showToast } from '../../../components';
 import { useRevokeReport } from '../hooks/useReports';
 

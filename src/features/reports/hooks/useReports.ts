@@ -5,7 +5,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';

@@ -6,7 +6,6 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import {
   Button,
   Card,

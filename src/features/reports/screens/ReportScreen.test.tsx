@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import { createStandIns, type StandIns } from '../../../../dev/standIns/createStandIns';
 import { StubError } from '../../../../dev/standIns/StubApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';

@@ -3,7 +3,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import {
   Button,
   Card,

@@ -5,7 +5,6 @@ import Siren from 'lucide-react-native/icons/siren';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button, Notice, showErrorToast, Text } from '../../../components';
 import { createStyles } from '../../../hooks/createStyles';
 import { useDependencies } from '../../../platform/dependencies';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Row, Text } from '../../../components';
 import { BAND_TONES, radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';

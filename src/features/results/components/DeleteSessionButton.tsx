@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ConfirmSheet, IconButton, showToast } from '../../../components';
 import { useDeleteSession } from '../hooks/useSessions';
 

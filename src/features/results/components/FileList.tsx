@@ -3,7 +3,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Icon, ListGroup, ListRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schemas } from '../../../services/api/types';

@@ -3,7 +3,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import { Card, FormTextField, ListRow, SectionHeader, SegmentedTabs } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useDependencies } from '../../../platform/dependencies';

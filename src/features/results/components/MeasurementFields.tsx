@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-
 import { Card, FormTextField, IconTile, Row, SectionHeader } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import type { Schemas } from '../../../services/api/types';

@@ -3,7 +3,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { BandPill, Card, Icon, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useReadingText } from '../hooks/useReadingText';

@@ -8,7 +8,6 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { BandPill, Card, Icon, IconTile, Pill, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';

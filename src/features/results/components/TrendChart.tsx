@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
-
 import {
   ChartFrame,
   ChartGridLine,

@@ -3,7 +3,6 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { IconTile, QueryState, SegmentedTabs, Skeleton, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import type { Schemas } from '../../../services/api/types';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
-
 import { useTheme } from '../../../hooks/useTheme';
 import { averagePoints, buildDotsPath, buildLinePath, type Point } from '../utils/trendGeometry';
 

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId, v5 as deriveId } from 'uuid';
-
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import {

@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-
 import { showToast } from '../../../components';
 import { useDependencies } from '../../../platform/dependencies';
 import { getErrorCode, type ApiError } from '../../../services/api/ApiError';

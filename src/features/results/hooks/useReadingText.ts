@@ -1,6 +1,5 @@
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Schemas } from '../../../services/api/types';
 import { computeChange, type Reading, type ReadingKind } from '../utils/readings';

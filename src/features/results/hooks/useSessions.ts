@@ -9,10 +9,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
+import { buildPaginationOptions, flattenPages } from '../../../services/query/pagination';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 import {
   createSession,
@@ -23,7 +23,6 @@ import {
   fetchTrends,
 } from '../service/resultsService';
 import type { ReadingKind } from '../utils/readings';
-import { buildPaginationOptions, flattenPages } from '../../../services/query/pagination';
 
 type Session = Schemas['MeasurementSession'];
 type SessionPages = InfiniteData<Schemas['MeasurementSessionList']>;

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { StubError } from '../../../../dev/standIns/StubApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';

@@ -6,7 +6,6 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import {
   EmptyState,
   IconButton,

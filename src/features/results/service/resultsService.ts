@@ -1,8 +1,8 @@
-import type { ApiClient } from '../../../services/api/client';
 import { ignoreNotFound } from '../../../services/api/ApiError';
+import type { ApiClient } from '../../../services/api/client';
 import type { Schemas } from '../../../services/api/types';
-import { listMeasurementTypes, type ReadingKind } from '../utils/readings';
 import type { CursorRequest } from '../../../services/query/pagination';
+import { listMeasurementTypes, type ReadingKind } from '../utils/readings';
 
 const PAGE_SIZE = 20;
 

@@ -1,7 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import { z } from 'zod/v3';
-
 import type { Schemas } from '../../../services/api/types';
 import { parseDecimal } from '../../../utils/parseDecimal';
 

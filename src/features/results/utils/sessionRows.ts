@@ -1,5 +1,4 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
-
 import type { Schemas } from '../../../services/api/types';
 
 type Session = Schemas['MeasurementSession'];

@@ -1,5 +1,4 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
-
 import type { Interval } from '../../../components';
 
 export interface Point {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Coin, GradientFill, Row, Text } from '../../../components';
 import { darkTheme, radius, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';

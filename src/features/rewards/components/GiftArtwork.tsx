@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { GradientFill, Icon } from '../../../components';
 import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
 import { useTheme } from '../../../hooks/useTheme';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Card, ConfirmSheet, Divider, Row, showToast, Text } from '../../../components';
 import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
 import { useFormatters } from '../../../hooks/useFormatters';

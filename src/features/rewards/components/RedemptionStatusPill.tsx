@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../components';
 import { REDEMPTION_STATUS_STYLES } from '../../../constants/catalog';
 import type { Schemas } from '../../../services/api/types';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card, Icon, Row, SectionHeader, Text } from '../../../components';
 import { REDEMPTION_STATUS_STYLES } from '../../../constants/catalog';
 import { radius, spacing } from '../../../constants/theme';

@@ -5,7 +5,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Card, ListRow, Row, Text } from '../../../components';
 import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
 import { spacing } from '../../../constants/theme';

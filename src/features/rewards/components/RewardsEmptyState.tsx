@@ -3,7 +3,6 @@ import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../../components';
 import type { RewardsTab } from '../../../navigation/routes';
 

@@ -8,17 +8,16 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as generateId } from 'uuid';
-
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
 import { useApi } from '../../../services/api/useApi';
+import { flattenPages } from '../../../services/query/pagination';
 import {
   buildRedemptionKey,
   invalidateRewards,
   REDEMPTIONS_KEY,
   storeRedemption,
 } from '../service/rewardQueries';
-import { flattenPages } from '../../../services/query/pagination';
 
 type Redemption = Schemas['Redemption'];
 

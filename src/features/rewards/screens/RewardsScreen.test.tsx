@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { RewardsScreen } from './RewardsScreen';

@@ -3,7 +3,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import {
   Card,
   PaginatedList,
@@ -18,6 +17,7 @@ import { useIsLargeText } from '../../../hooks/useScaledWidth';
 import type { RewardsTab, RootScreenProps } from '../../../navigation/routes';
 import { useCurrentUserSelector } from '../../../services/account/useCurrentUser';
 import type { Schemas } from '../../../services/api/types';
+import { flattenPages } from '../../../services/query/pagination';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 import { BalanceCard } from '../components/BalanceCard';
 import { GiftCard } from '../components/GiftCard';
@@ -25,7 +25,6 @@ import { RedeemSheet } from '../components/RedeemSheet';
 import { PointEntryRow, RedemptionRow } from '../components/RewardRows';
 import { RewardsEmptyState } from '../components/RewardsEmptyState';
 import { useGifts, usePointEntries, useRedemptions } from '../hooks/useRewardLists';
-import { flattenPages } from '../../../services/query/pagination';
 
 type Gift = Schemas['Gift'];
 type RewardItem = Gift | Schemas['Redemption'] | Schemas['PointEntry'];

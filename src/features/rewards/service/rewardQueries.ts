@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-
 import type { Schemas } from '../../../services/api/types';
 import { invalidateRoots } from '../../../services/query/queryRoots';
 

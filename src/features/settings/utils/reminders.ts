@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import type { TFunction } from 'i18next';
-import type { Reminder } from '../../../platform/notifications';
 import { MINUTE_MS } from '../../../constants/time';
+import type { Reminder } from '../../../platform/notifications';
 
 export const WATER_REMINDER_HOURS = [10, 14, 18];
 export const POINTS_REMINDER_HOUR = 20;

@@ -8,8 +8,8 @@ import { spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
 import { useBottomClearance } from '../../../hooks/useBottomClearance';
 import type { MapViewProps } from '../../../platform/mapView';
-import { ListPanel } from './ListPanel';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { ListPanel } from './ListPanel';
 
 const ESTIMATED_FILTER_BAR_HEIGHT = 112;
 /** The panel's header and about two rows. */

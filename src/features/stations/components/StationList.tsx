@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, OfflineBanner, PaginatedList, PermissionNotice } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsServerUnreachable } from '../../../hooks/useIsServerUnreachable';
 import type { PositionState } from '../hooks/usePosition';
 import type { Station } from '../service/stationService';
 import { StationRow, StationRowSkeletons } from './StationRow';
-import { useIsServerUnreachable } from '../../../hooks/useIsServerUnreachable';
 
 interface StationListProps {
   query: UseQueryResult<Station[]>;

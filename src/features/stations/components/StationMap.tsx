@@ -11,7 +11,6 @@ import type {
 } from '../../../platform/mapView';
 import type { Station } from '../service/stationService';
 import { findClusters, type Cluster } from '../utils/clustering';
-import { Quadtree } from '../utils/Quadtree';
 import {
   CAPITAL,
   NEIGHBORHOOD_DELTA,
@@ -19,6 +18,7 @@ import {
   fitRegion,
   isSameSite,
 } from '../utils/geometry';
+import { Quadtree } from '../utils/Quadtree';
 import { ClusterMarker } from './ClusterMarker';
 
 const INITIAL_REGION = createRegion(CAPITAL, NEIGHBORHOOD_DELTA);

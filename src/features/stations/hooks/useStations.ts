@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MINUTE_MS } from '../../../constants/time';
 import { useApi } from '../../../services/api/useApi';
 import { fetchStations, type Station } from '../service/stationService';
-import { MINUTE_MS } from '../../../constants/time';
 
 const STALE_TIME_MS = 10 * MINUTE_MS;
 

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { generateStations } from '../../../../dev/seed/stations';
 import { createStandIns, type StandIns } from '../../../../dev/standIns/createStandIns';
 import { FAKE_POSITIONS } from '../../../../dev/standIns/FakeLocation';
 import { StubError } from '../../../../dev/standIns/StubApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { invalidateRoots } from '../../../services/query/queryRoots';
 import type { Station } from '../service/stationService';
 import { StationsScreen } from './StationsScreen';
-import { BackHandler, Platform } from 'react-native';
-import { invalidateRoots } from '../../../services/query/queryRoots';
 
 jest.useFakeTimers();
 

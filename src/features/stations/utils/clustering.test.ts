@@ -1,7 +1,7 @@
 import { generateStations } from '../../../../dev/seed/stations';
 import { findClusters } from './clustering';
-import { Quadtree } from './Quadtree';
 import { CAPITAL, createRegion, projectCoordinates } from './geometry';
+import { Quadtree } from './Quadtree';
 
 const PHONE_WIDTH = 390;
 const KOREA = { lat: 36, lng: 127.8, latDelta: 9, lngDelta: 6 };
