@@ -1,12 +1,11 @@
 package activity
 
 import (
-	"context"
-	"fmt"
 	"time"
 
 	"jaeda/internal/account"
 	"jaeda/internal/calendar"
+	"jaeda/internal/database"
 )
 
 // overviewDays is how many dates back a heart rate or a night's sleep is still shown as the latest.
@@ -43,16 +42,19 @@ LEFT JOIN LATERAL (
 	ORDER BY local_date DESC LIMIT 1
 ) AS sleep ON true`
 
-// GetOverview returns today's steps and the latest heart rate, sleep and sync, with one statement.
-func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
+// PrepareOverview returns the read of today's steps and the latest heart rate, sleep and sync.
+func (s *Service) PrepareOverview(user account.User) database.Read[Overview] {
 	today := user.GetLocalDate(s.clock.Now())
 	var overview Overview
-	err := s.db.WithContext(ctx).
-		Raw(overviewQuery, user.ID, today, today-overviewDays).
-		Row().
-		Scan(&overview.StepCount, &overview.HeartRate, &overview.HeartRateAt, &overview.SleepDate, &overview.SleepMinutes, &overview.LastSyncAt)
-	if err != nil {
-		return Overview{}, fmt.Errorf("load activity overview: %w", err)
+	return database.Read[Overview]{
+		RowQuery: database.RowQuery{
+			SQL:       overviewQuery,
+			Arguments: []any{user.ID, today, today - overviewDays},
+			Targets: []any{
+				&overview.StepCount, &overview.HeartRate, &overview.HeartRateAt,
+				&overview.SleepDate, &overview.SleepMinutes, &overview.LastSyncAt,
+			},
+		},
+		Finish: func() (Overview, error) { return overview, nil },
 	}
-	return overview, nil
 }

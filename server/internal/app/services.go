@@ -41,7 +41,7 @@ func (a *App) buildServices() (*httpapi.Handler, error) {
 	services.Scores = score.NewService(db, clock)
 	services.Files = measurement.NewFileStore(db, clock, a.Logger, cfg.UploadDirectory)
 	services.FileURLs = secret.NewURLSigner(cfg.PublicURL, secret.DeriveKey(cfg.SecretKey, "file-urls"), clock)
-	services.Measurements = measurement.NewService(db, clock, services.Scores, services.Files)
+	services.Measurements = measurement.NewService(db, clock, services.Files)
 
 	services.Reports = report.NewService(db, clock, cfg, services.Measurements)
 	services.Exports = export.NewService(db, clock, cfg, export.Sources{

@@ -1,33 +1,38 @@
 package httpapi
 
-import "context"
+import (
+	"context"
+	"errors"
+	"fmt"
 
-// GetHome implements GET /home, with one statement for each of its three sources.
+	"jaeda/internal/database"
+)
+
+// GetHome implements GET /home. Its four sources share one statement.
 func (h *Handler) GetHome(ctx context.Context, _ GetHomeRequestObject) (GetHomeResponseObject, error) {
 	user := getUser(ctx)
-	measurements, err := h.Measurements.GetOverview(ctx, user)
+	scoreRead, sessionRead := h.Scores.PrepareScore(ctx, user), h.Measurements.PrepareLatestSession(user)
+	activityRead, missionsRead := h.Activity.PrepareOverview(user), h.Missions.PrepareOverview(ctx, user)
+	err := database.ScanRow(h.DB.WithContext(ctx), scoreRead.RowQuery, sessionRead.RowQuery, activityRead.RowQuery, missionsRead.RowQuery)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("read the Home data of user %s: %w", user.ID, err)
 	}
-	activity, err := h.Activity.GetOverview(ctx, user)
-	if err != nil {
-		return nil, err
-	}
-	missions, err := h.getMissionList(ctx)
-	if err != nil {
+	score, scoreError := scoreRead.Finish()
+	latestSession, sessionError := sessionRead.Finish()
+	activity, activityError := activityRead.Finish()
+	missions, missionsError := missionsRead.Finish()
+	if err := errors.Join(scoreError, sessionError, activityError, missionsError); err != nil {
 		return nil, err
 	}
 
 	home := GetHome200JSONResponse{
-		Date:          missions.Date,
+		Date:          toDate(missions.Date),
 		PointsBalance: user.PointsBalance,
-		Score:         toScore(measurements.Score),
+		Score:         toScore(score),
+		LatestSession: mapOptional(latestSession, h.toMeasurementSession),
 		StepCount:     activity.StepCount,
 		LastSyncAt:    activity.LastSyncAt,
-		Missions:      missions,
-	}
-	if measurements.LatestSession != nil {
-		home.LatestSession = new(h.toMeasurementSession(*measurements.LatestSession))
+		Missions:      toMissionList(missions),
 	}
 	if activity.HeartRate != nil {
 		home.HeartRate = &HeartRateReading{Bpm: *activity.HeartRate, MeasuredAt: *activity.HeartRateAt}

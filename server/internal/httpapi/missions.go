@@ -47,6 +47,10 @@ func (h *Handler) getMissionList(ctx context.Context) (MissionList, error) {
 	if err != nil {
 		return MissionList{}, err
 	}
+	return toMissionList(overview), nil
+}
+
+func toMissionList(overview mission.Overview) MissionList {
 	return MissionList{
 		Items:         mapSlice(overview.Items, toMissionProgress),
 		Date:          toDate(overview.Date),
@@ -55,7 +59,7 @@ func (h *Handler) getMissionList(ctx context.Context) (MissionList, error) {
 		WaterTapLimit: mission.WaterTapLimit,
 		CountedTapIds: append([]uuid.UUID{}, overview.TapIDs...),
 		Streak:        Streak{DayCount: overview.Streak.DayCount, Week: mapSlice(overview.Streak.Week, toStreakDay)},
-	}, nil
+	}
 }
 
 func toMissionProgress(item mission.OverviewItem) MissionProgress {

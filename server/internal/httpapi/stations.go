@@ -19,35 +19,42 @@ import (
 func (h *Handler) ListStations(ctx context.Context, request ListStationsRequestObject) (ListStationsResponseObject, error) {
 	// The version is read before the list, so a concurrent edit can only make it too old, which the
 	// next request corrects.
-	version, err := h.Stations.GetCatalogVersion(ctx)
+	search, err := h.Stations.PrepareSearch(ctx, getValueOrZero(request.Params.Query))
 	if err != nil {
 		return nil, err
 	}
 	response := stationListResponse{
-		entityTag:   `W/"` + version + `"`,
-		acceptsGzip: strings.Contains(getRequest(ctx).Header.Get("Accept-Encoding"), "gzip"),
+		entityTag:     `W/"` + search.Version + `"`,
+		isNotModified: strings.Contains(getValueOrZero(request.Params.IfNoneMatch), search.Version),
+		acceptsGzip:   strings.Contains(getRequest(ctx).Header.Get("Accept-Encoding"), "gzip"),
 	}
-	query := strings.TrimSpace(getValueOrZero(request.Params.Query))
-	switch {
-	case strings.Contains(getValueOrZero(request.Params.IfNoneMatch), version):
-		response.isNotModified = true
-	case query == "":
-		response.compressedBody, err = h.stationList.getOrBuild(version, func() ([]byte, error) { return h.encodeStationList(ctx, "") })
-	default:
-		response.compressedBody, err = h.encodeStationList(ctx, query)
+	if response.isNotModified {
+		return response, nil
+	}
+	list, err := h.stationList.getOrLoad(ctx, h.Stations, search.Version)
+	if err != nil {
+		return nil, err
+	}
+	response.compressedBody = list.compressedBody
+	if search.HasTerms() {
+		compressor := searchCompressors.Get().(*gzip.Writer)
+		defer searchCompressors.Put(compressor)
+		response.compressedBody, err = encodeStationList(search.FilterStations(list.stations), compressor)
 	}
 	return response, err
 }
 
-// encodeStationList returns the matching stations as gzipped JSON.
-func (h *Handler) encodeStationList(ctx context.Context, query string) ([]byte, error) {
-	stations, err := h.Stations.ListActiveStations(ctx, query)
-	if err != nil {
-		return nil, err
-	}
+// searchCompressors are reused, because creating one costs more than the rest of a search.
+var searchCompressors = sync.Pool{New: func() any {
+	compressor, _ := gzip.NewWriterLevel(nil, gzip.BestSpeed) // Only an invalid level fails.
+	return compressor
+}}
+
+// encodeStationList returns stations as gzipped JSON.
+func encodeStationList(stations []station.Station, compressor *gzip.Writer) ([]byte, error) {
 	var body bytes.Buffer
-	compressor := gzip.NewWriter(&body)
-	err = errors.Join(json.NewEncoder(compressor).Encode(StationList{Items: mapSlice(stations, toStation)}), compressor.Close())
+	compressor.Reset(&body)
+	err := errors.Join(json.NewEncoder(compressor).Encode(StationList{Items: mapSlice(stations, toStation)}), compressor.Close())
 	return body.Bytes(), err
 }
 
@@ -58,25 +65,34 @@ func toStation(source station.Station) Station {
 	}
 }
 
-// stationListCache keeps the unfiltered list, which every app downloads, for one catalog version.
-type stationListCache struct {
-	mutex          sync.Mutex
+// stationList holds the active stations of one catalog version, and the body that every app downloads.
+type stationList struct {
 	version        string
+	stations       []station.Station
 	compressedBody []byte
 }
 
-// getOrBuild holds the mutex while it builds, so that an edit causes one rebuild and not one per request.
-func (c *stationListCache) getOrBuild(version string, build func() ([]byte, error)) ([]byte, error) {
+type stationListCache struct {
+	mutex sync.Mutex
+	list  stationList
+}
+
+// getOrLoad holds the mutex while it loads, so that an edit causes one load and not one per request.
+func (c *stationListCache) getOrLoad(ctx context.Context, service *station.Service, version string) (stationList, error) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if c.version != version {
-		compressedBody, err := build()
+	if c.list.version != version {
+		stations, err := service.ListActiveStations(ctx)
 		if err != nil {
-			return nil, err
+			return stationList{}, err
 		}
-		c.version, c.compressedBody = version, compressedBody
+		compressedBody, err := encodeStationList(stations, gzip.NewWriter(nil))
+		if err != nil {
+			return stationList{}, err
+		}
+		c.list = stationList{version: version, stations: stations, compressedBody: compressedBody}
 	}
-	return c.compressedBody, nil
+	return c.list, nil
 }
 
 type stationListResponse struct {

@@ -49,7 +49,7 @@ func (s *Service) GetDetail(ctx context.Context, user account.User, sessionID uu
 		return Detail{}, newSessionNotFoundError(sessionID)
 	}
 
-	body := buildBody(user, row.Session.ReferenceHeightCm)
+	body := buildBody(user, row.Session.ReferenceHeightCm.Float64)
 	bandRanges := map[metric.Type][]metric.BandRange{}
 	for measurementType := range row.Session.Values {
 		bandRanges[measurementType] = metric.ListBandRanges(measurementType, metric.Values(row.Session.Values), body)

@@ -6,9 +6,9 @@ import (
 	"time"
 
 	"jaeda/internal/account"
+	"jaeda/internal/database"
 	"jaeda/internal/metric"
 	"jaeda/internal/pagination"
-	"jaeda/internal/score"
 )
 
 // ListSessions returns a page of the member's sessions measured at or after since, newest first.
@@ -40,37 +40,25 @@ func (s *Service) ListLatestSessions(ctx context.Context, user account.User) ([]
 	return toSessions(rows, user), nil
 }
 
-// Overview is the part of the Home screen that comes from measurements.
-type Overview struct {
-	Score score.Score
-	// LatestSession is nil for a member without sessions.
-	LatestSession *Session
-}
-
-const selectOverviewSQL = `
-	SELECT latest.*, (SELECT to_json(health_scores) FROM health_scores WHERE user_id = member.id) AS score
-	FROM (SELECT CAST(? AS uuid) AS id) AS member
-	LEFT JOIN LATERAL (
+// The join returns a row of NULLs for a member without sessions.
+const selectLatestSessionSQL = `
+	SELECT latest.* FROM (SELECT) AS one_row LEFT JOIN (
 		SELECT ` + sessionColumns + ` FROM measurement_sessions AS sessions
-		WHERE user_id = member.id AND deleted_at IS NULL ORDER BY measured_at DESC, id DESC LIMIT 1
+		WHERE user_id = ? AND deleted_at IS NULL ORDER BY measured_at DESC, id DESC LIMIT 1
 	) AS latest ON true`
 
-// GetOverview reads the score and the latest session in one statement.
-func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
-	var row struct {
-		Session sessionRow   `gorm:"embedded"`
-		Score   score.Record `gorm:"serializer:json"`
+// PrepareLatestSession returns the read of the member's newest session, which is nil when there is none.
+func (s *Service) PrepareLatestSession(user account.User) database.Read[*Session] {
+	var row sessionRow
+	return database.Read[*Session]{
+		RowQuery: database.RowQuery{SQL: selectLatestSessionSQL, Arguments: []any{user.ID}, Targets: row.listTargets()},
+		Finish: func() (*Session, error) {
+			if len(row.Values) == 0 {
+				return nil, nil
+			}
+			return new(row.toSession(user)), nil
+		},
 	}
-	err := s.db.WithContext(ctx).Raw(selectOverviewSQL, user.ID).Find(&row).Error
-	if err != nil {
-		return Overview{}, fmt.Errorf("read the measurement overview of user %s: %w", user.ID, err)
-	}
-	var overview Overview
-	if len(row.Session.Values) > 0 {
-		overview.LatestSession = new(row.Session.toSession(user))
-	}
-	overview.Score, err = s.scores.ResolveRecord(ctx, user, row.Score)
-	return overview, err
 }
 
 func toSessions(rows []sessionRow, user account.User) []Session {

@@ -2,6 +2,7 @@
 package measurement
 
 import (
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,8 +10,8 @@ import (
 
 	"jaeda/internal/account"
 	"jaeda/internal/clock"
+	"jaeda/internal/database"
 	"jaeda/internal/metric"
-	"jaeda/internal/score"
 )
 
 // Source is where a measurement session was taken.
@@ -40,15 +41,14 @@ type Session struct {
 
 // Service owns the transactions on measurement sessions.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	scores *score.Service
-	files  *FileStore
+	db    *gorm.DB
+	clock clock.Clock
+	files *FileStore
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, scores *score.Service, files *FileStore) *Service {
-	return &Service{db: db, clock: clock, scores: scores, files: files}
+func NewService(db *gorm.DB, clock clock.Clock, files *FileStore) *Service {
+	return &Service{db: db, clock: clock, files: files}
 }
 
 // sessionColumns aggregates values and files, so that any number of sessions is one statement.
@@ -57,27 +57,35 @@ const sessionColumns = `sessions.id, sessions.source, sessions.station_id, sessi
 	(SELECT string_agg(type || ' ' || value, ' ') FROM measurements WHERE session_id = sessions.id) AS values,
 	(SELECT json_agg(files ORDER BY position) FROM measurement_files AS files WHERE session_id = sessions.id) AS files`
 
-// sessionRow receives sessionColumns.
+// sessionRow receives sessionColumns, which an outer join may leave NULL.
 type sessionRow struct {
 	ID                uuid.UUID
-	Source            Source
+	Source            sql.NullString
 	StationID         *uuid.UUID
 	StationName       *string
-	MeasuredAt        time.Time
-	ReferenceHeightCm float64
+	MeasuredAt        sql.NullTime
+	ReferenceHeightCm sql.NullFloat64
 	Values            scannedValues `gorm:"type:text"`
 	Files             []File        `gorm:"serializer:json"`
 }
 
+// listTargets returns the scan targets of sessionColumns.
+func (r *sessionRow) listTargets() []any {
+	return []any{
+		&r.ID, &r.Source, &r.StationID, &r.MeasuredAt, &r.ReferenceHeightCm,
+		&r.StationName, &r.Values, database.JSONTarget{Pointer: &r.Files},
+	}
+}
+
 func (r sessionRow) toSession(user account.User) Session {
-	body := buildBody(user, r.ReferenceHeightCm)
+	body := buildBody(user, r.ReferenceHeightCm.Float64)
 	items := metric.ClassifyValues(metric.Values(r.Values), body)
 	return Session{
 		ID:          r.ID,
-		Source:      r.Source,
+		Source:      Source(r.Source.String),
 		StationID:   r.StationID,
 		StationName: r.StationName,
-		MeasuredAt:  r.MeasuredAt,
+		MeasuredAt:  r.MeasuredAt.Time,
 		Items:       items,
 		Advice:      metric.ComputeAdvice(items),
 		Files:       r.Files,

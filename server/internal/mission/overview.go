@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"encoding/json"
 	"fmt"
 	"slices"
 	"time"
@@ -14,6 +13,7 @@ import (
 
 	"jaeda/internal/account"
 	"jaeda/internal/calendar"
+	"jaeda/internal/database"
 )
 
 // Overview is a member's missions on one local date.
@@ -46,17 +46,17 @@ type OverviewItem struct {
 
 // overviewRows is the result of overviewQuery.
 type overviewRows struct {
-	Items           []OverviewItem `json:"items"`
-	WaterTapIDs     []uuid.UUID    `json:"water_tap_ids"`
-	CheckInIDs      []uuid.UUID    `json:"check_in_ids"`
-	Streaks         []streak       `json:"streaks"`
-	HasNewRevisions bool           `json:"has_new_revisions"`
+	Items           []OverviewItem
+	WaterTapIDs     []uuid.UUID
+	CheckInIDs      []uuid.UUID
+	Streaks         []streak
+	HasNewRevisions bool
 }
 
-// overviewQuery is one statement because Home includes it; each part is bounded by dates.
+// overviewQuery returns one row because Home includes it; each part is bounded by dates.
 const overviewQuery = `
-SELECT json_build_object(
-	'items', (SELECT json_agg(item) FROM (
+SELECT
+	(SELECT json_agg(item) FROM (
 		SELECT m.id, m.title_ko, m.title_en, m.kind, m.period,
 			CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END AS period_start,
 			COALESCE(p.progress, 0) AS progress, COALESCE(p.status, 'open') AS status,
@@ -74,12 +74,11 @@ SELECT json_build_object(
 		WHERE p.user_id = input.user_id AND p.status = 'completed' AND p.period_start >= input.oldest_start
 			AND NOT (m.active AND p.period_start = CASE m.period WHEN 'daily' THEN input.today ELSE input.monday END)
 	) AS item),
-	'water_tap_ids', taps.water_tap_ids,
-	'check_in_ids', taps.check_in_ids,
-	'streaks', (SELECT json_agg(json_build_object('first_date', first_date, 'last_date', last_date))
+	taps.water_tap_ids, taps.check_in_ids,
+	(SELECT json_agg(json_build_object('first_date', first_date, 'last_date', last_date))
 		FROM streaks WHERE user_id = input.user_id AND last_date >= input.monday - 1),
-	'has_new_revisions', EXISTS (SELECT FROM missions WHERE (active OR effective_at >= input.oldest_start - 1)
-		AND to_jsonb(revision) IS DISTINCT FROM (SELECT mission_revisions FROM mission_states WHERE user_id = input.user_id) -> id::text))
+	EXISTS (SELECT FROM missions WHERE (active OR effective_at >= input.oldest_start - 1)
+		AND to_jsonb(revision) IS DISTINCT FROM (SELECT mission_revisions FROM mission_states WHERE user_id = input.user_id) -> id::text)
 FROM (SELECT ?::uuid, ?::date, ?::date, ?::date) AS input (user_id, today, monday, oldest_start),
 LATERAL (
 	SELECT json_agg(id) FILTER (WHERE mission_id IS NULL) AS water_tap_ids,
@@ -87,40 +86,58 @@ LATERAL (
 	FROM mission_taps WHERE user_id = input.user_id AND local_date = input.today
 ) AS taps`
 
-// GetOverview returns the member's missions. It takes one statement, except on the member's first
-// request after a change of the catalog.
+// GetOverview returns the member's missions.
 func (s *Service) GetOverview(ctx context.Context, user account.User) (Overview, error) {
-	today := user.GetLocalDate(s.clock.Now())
-	rows, err := loadOverviewRows(s.db.WithContext(ctx), user.ID, today)
-	if err == nil && rows.HasNewRevisions {
-		err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-			if _, err := account.LockUser(tx, user.ID); err != nil {
-				return err
-			}
-			if _, err := BeginProgressUpdate(tx, user, today); err != nil {
-				return err
-			}
-			rows, err = loadOverviewRows(tx, user.ID, today)
-			return err
-		})
+	read := s.PrepareOverview(ctx, user)
+	if err := database.ScanRow(s.db.WithContext(ctx), read.RowQuery); err != nil {
+		return Overview{}, fmt.Errorf("load missions: %w", err)
 	}
-	if err != nil {
-		return Overview{}, err
-	}
-	return rows.buildOverview(today, user.GetLocation()), nil
+	return read.Finish()
 }
 
-func loadOverviewRows(db *gorm.DB, userID uuid.UUID, today calendar.Date) (overviewRows, error) {
-	var document []byte
-	err := db.Raw(overviewQuery, userID, today, today.WeekStart(), findOldestClaimableStart(today)).Row().Scan(&document)
-	if err != nil {
-		return overviewRows{}, fmt.Errorf("load missions: %w", err)
-	}
+// PrepareOverview returns the read of the member's missions. Finish runs further statements only on
+// the member's first request after a change of the catalog.
+func (s *Service) PrepareOverview(ctx context.Context, user account.User) database.Read[Overview] {
+	today := user.GetLocalDate(s.clock.Now())
 	var rows overviewRows
-	if err := json.Unmarshal(document, &rows); err != nil {
-		return overviewRows{}, fmt.Errorf("decode missions: %w", err)
+	return database.Read[Overview]{
+		RowQuery: rows.buildQuery(user.ID, today),
+		Finish: func() (overview Overview, err error) {
+			if rows.HasNewRevisions {
+				rows, err = s.applyNewRevisions(ctx, user, today)
+			}
+			return rows.buildOverview(today, user.GetLocation()), err
+		},
 	}
-	return rows, nil
+}
+
+func (s *Service) applyNewRevisions(ctx context.Context, user account.User, today calendar.Date) (overviewRows, error) {
+	var rows overviewRows
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := account.LockUser(tx, user.ID); err != nil {
+			return err
+		}
+		if _, err := BeginProgressUpdate(tx, user, today); err != nil {
+			return err
+		}
+		return database.ScanRow(tx, rows.buildQuery(user.ID, today))
+	})
+	return rows, err
+}
+
+// buildQuery returns the query that fills r.
+func (r *overviewRows) buildQuery(userID uuid.UUID, today calendar.Date) database.RowQuery {
+	return database.RowQuery{
+		SQL:       overviewQuery,
+		Arguments: []any{userID, today, today.WeekStart(), findOldestClaimableStart(today)},
+		Targets: []any{
+			database.JSONTarget{Pointer: &r.Items},
+			database.JSONTarget{Pointer: &r.WaterTapIDs},
+			database.JSONTarget{Pointer: &r.CheckInIDs},
+			database.JSONTarget{Pointer: &r.Streaks},
+			&r.HasNewRevisions,
+		},
+	}
 }
 
 func (r overviewRows) buildOverview(today calendar.Date, location *time.Location) Overview {

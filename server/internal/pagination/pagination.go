@@ -13,7 +13,7 @@ import (
 	"jaeda/internal/apperror"
 )
 
-const defaultLimit = 30
+const defaultLimit = 20
 
 // Cursor is the sort key of a page's last row.
 type Cursor struct {

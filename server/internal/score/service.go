@@ -10,20 +10,9 @@ import (
 	"gorm.io/gorm"
 
 	"jaeda/internal/account"
-	"jaeda/internal/calendar"
 	"jaeda/internal/clock"
+	"jaeda/internal/database"
 )
-
-// Record is the part of a health_scores row from which the score is served. Its JSON form is that
-// of to_json(health_scores), so that another package's statement can select it as one column.
-type Record struct {
-	LocalDate  calendar.Date `json:"local_date"`
-	RealAge    int           `json:"real_age"`
-	Components []Component   `json:"components" gorm:"serializer:json"`
-}
-
-// TableName implements gorm's Tabler.
-func (Record) TableName() string { return "health_scores" }
 
 // Service serves members' scores.
 type Service struct {
@@ -38,20 +27,36 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 
 // GetScore returns the member's score as of today.
 func (s *Service) GetScore(ctx context.Context, user account.User) (Score, error) {
-	var record Record
-	if err := s.db.WithContext(ctx).Select("local_date", "real_age", "components").Where("user_id = ?", user.ID).Find(&record).Error; err != nil {
+	read := s.PrepareScore(ctx, user)
+	if err := database.ScanRow(s.db.WithContext(ctx), read.RowQuery); err != nil {
 		return Score{}, fmt.Errorf("read the score of user %s: %w", user.ID, err)
 	}
-	return s.ResolveRecord(ctx, user, record)
+	return read.Finish()
 }
 
-// ResolveRecord returns the score of record if it is current. A zero record, or one from another
-// local date or for another age, is recomputed and stored.
-func (s *Service) ResolveRecord(ctx context.Context, user account.User, record Record) (Score, error) {
+// PrepareScore returns the read of the member's score. Finish recomputes and stores a score that is
+// missing, from another local date or for another age.
+func (s *Service) PrepareScore(ctx context.Context, user account.User) database.Read[Score] {
 	now := s.clock.Now()
-	if record.LocalDate == user.GetLocalDate(now) && record.RealAge == user.GetAge(now) {
-		return ComputeScore(record.Components, record.RealAge), nil
+	realAge := user.GetAge(now)
+	var components []Component
+	return database.Read[Score]{
+		RowQuery: database.RowQuery{
+			SQL:       `SELECT (SELECT components FROM health_scores WHERE user_id = ? AND local_date = ? AND real_age = ?)`,
+			Arguments: []any{user.ID, user.GetLocalDate(now), realAge},
+			Targets:   []any{database.JSONTarget{Pointer: &components}},
+		},
+		Finish: func() (Score, error) {
+			// A current score without data has an empty list, which is not nil.
+			if components == nil {
+				return s.refreshScore(ctx, user, now)
+			}
+			return ComputeScore(components, realAge), nil
+		},
 	}
+}
+
+func (s *Service) refreshScore(ctx context.Context, user account.User, now time.Time) (Score, error) {
 	var result Score
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		lockedUser, err := account.LockUser(tx, user.ID)

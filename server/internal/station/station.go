@@ -33,6 +33,8 @@ type Station struct {
 	Hours   string
 	Metrics []metric.Type `gorm:"serializer:json"`
 	Active  bool
+	// SearchText is the normalized name and address, which the database generates.
+	SearchText string `gorm:"->"`
 	// KeyHash is nil until a key is issued.
 	KeyHash []byte
 	// LastUploadAt is exact to the minute.
