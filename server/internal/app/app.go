@@ -19,7 +19,7 @@ import (
 	"jaeda/internal/httpapi"
 	"jaeda/internal/jobs"
 	"jaeda/internal/mailer"
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 const (
@@ -44,7 +44,7 @@ type App struct {
 	DB        *gorm.DB
 	Services  *httpapi.Handler
 	Scheduler *jobs.Scheduler
-	metrics   *metrics.Metrics
+	metrics   *telemetry.Metrics
 	router    http.Handler
 }
 
@@ -69,7 +69,7 @@ func (a *App) initialize(ctx context.Context) error {
 	if err := database.CheckSchema(ctx, pool); err != nil {
 		return err
 	}
-	a.metrics = metrics.New(pool)
+	a.metrics = telemetry.New(pool)
 	a.Scheduler = jobs.NewScheduler(a.DB, a.Clock, a.Logger, a.metrics)
 	if a.Services, err = a.buildServices(); err != nil {
 		return err

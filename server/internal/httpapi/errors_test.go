@@ -14,12 +14,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jaeda/api"
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 func requestThroughMiddleware(t *testing.T, handler gin.HandlerFunc) (status int, body string, readError error) {
 	engine := gin.New()
-	engine.GET("/", operationIndex{}.resolveOperation, observeRequests(slog.New(slog.DiscardHandler), metrics.New(nil)), recoverPanic, handler)
+	engine.GET("/", operationIndex{}.resolveOperation, observeRequests(slog.New(slog.DiscardHandler), telemetry.New(nil)), recoverPanic, handler)
 	server := httptest.NewServer(engine)
 	defer server.Close()
 

@@ -10,14 +10,14 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 const requestIDHeader = "X-Request-Id"
 
 // observeRequests logs and measures each request. It names the operation and
 // not the URL, because a query may hold a search text or a signature.
-func observeRequests(logger *slog.Logger, metrics *metrics.Metrics) gin.HandlerFunc {
+func observeRequests(logger *slog.Logger, metrics *telemetry.Metrics) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startTime := time.Now()
 		requestID := uuid.NewString()

@@ -13,7 +13,7 @@ import (
 	"jaeda/api"
 	"jaeda/internal/apperror"
 	"jaeda/internal/config"
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 func init() {
@@ -21,7 +21,7 @@ func init() {
 }
 
 // NewRouter returns the HTTP handler of the whole API.
-func NewRouter(handler *Handler, cfg config.Config, logger *slog.Logger, metrics *metrics.Metrics) (http.Handler, error) {
+func NewRouter(handler *Handler, cfg config.Config, logger *slog.Logger, metrics *telemetry.Metrics) (http.Handler, error) {
 	operations, err := indexOperations(api.GetContract())
 	if err != nil {
 		return nil, err

@@ -12,7 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"jaeda/internal/clock"
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 // Job is work that runs once per Interval across all instances.
@@ -27,11 +27,11 @@ type Scheduler struct {
 	db      *gorm.DB
 	clock   clock.Clock
 	logger  *slog.Logger
-	metrics *metrics.Metrics
+	metrics *telemetry.Metrics
 }
 
 // NewScheduler returns a Scheduler.
-func NewScheduler(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *metrics.Metrics) *Scheduler {
+func NewScheduler(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *telemetry.Metrics) *Scheduler {
 	return &Scheduler{db: db, clock: clock, logger: logger, metrics: metrics}
 }
 

@@ -16,11 +16,11 @@ import (
 	"jaeda/internal/clock/clocktest"
 	"jaeda/internal/database/databasetest"
 	"jaeda/internal/jobs"
-	"jaeda/internal/metrics"
+	"jaeda/internal/telemetry"
 )
 
 func newScheduler(db *gorm.DB, clock clock.Clock) *jobs.Scheduler {
-	return jobs.NewScheduler(db, clock, slog.New(slog.DiscardHandler), metrics.New(nil))
+	return jobs.NewScheduler(db, clock, slog.New(slog.DiscardHandler), telemetry.New(nil))
 }
 
 func TestJobRunsOncePerPeriodAcrossInstances(t *testing.T) {

@@ -1,5 +1,5 @@
-// Package metrics collects the server's Prometheus metrics.
-package metrics
+// Package telemetry collects the server's Prometheus metrics.
+package telemetry
 
 import (
 	"database/sql"
