@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing, type Theme } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useScaledWidth';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconComponent } from './Icon';
@@ -62,6 +63,7 @@ export function Button({
   testID,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const handleSinglePress = useSinglePress(onPress);
   const { backgroundColor, color } = getButtonColors(theme, variant, disabled && !loading);
   const isDimmed = disabled && !loading && variant !== 'plain';
@@ -78,7 +80,7 @@ export function Button({
       testID={testID}
     >
       <View style={[styles.content, loading && styles.hidden]}>
-        {icon && <Icon icon={icon} size={isLarge ? 20 : 16} color={color} />}
+        {icon && !isLargeText && <Icon icon={icon} size={isLarge ? 20 : 16} color={color} />}
         <Text
           variant={isLarge ? 'headline' : 'label'}
           color={color}

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -31,9 +32,11 @@ export function Checkbox({
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID={testID}
     >
-      <View style={[styles.box, checked && styles.checkedBox]}>
-        {checked && <Icon icon={Check} size={16} color="onPrimary" strokeWidth={3} />}
-      </View>
+      <FirstLineSlot variant="bodyStrong">
+        <View style={[styles.box, checked && styles.checkedBox]}>
+          {checked && <Icon icon={Check} size={16} color="onPrimary" strokeWidth={3} />}
+        </View>
+      </FirstLineSlot>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{label}</Text>
         {description ? (
@@ -59,5 +62,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  texts: { flex: 1, gap: spacing.xxs, paddingTop: 1 },
+  texts: { flex: 1, gap: spacing.xxs },
 }));

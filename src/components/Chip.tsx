@@ -70,7 +70,7 @@ export function ChipGroup({ children, scrollable = false }: ChipGroupProps): Rea
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -15,7 +16,9 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
   }
   return (
     <Row gap={spacing.xs} align="flex-start">
-      <Icon icon={CircleAlert} size={17} color="danger" />
+      <FirstLineSlot variant="caption">
+        <Icon icon={CircleAlert} size={17} color="danger" />
+      </FirstLineSlot>
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>

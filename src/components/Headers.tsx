@@ -98,12 +98,12 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row justify="space-between" style={styles.section}>
+    <Row wrap={caption !== undefined} justify="space-between" style={styles.section}>
       <Text role="heading" variant="headline" style={styles.shrinking}>
         {title}
       </Text>
       {caption ? (
-        <Text variant="caption" color="muted" align="right" style={styles.shrinking}>
+        <Text variant="caption" color="muted" style={styles.shrinking}>
           {caption}
         </Text>
       ) : null}
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   rowAboveSubtitle: { marginBottom: -spacing.xs },
   backButton: { marginRight: spacing.xs },
-  section: { minHeight: 28 },
+  section: { minHeight: 28, rowGap: 0, alignContent: 'center' },
   shrinking: { flexShrink: 1 },
   sectionAction: {
     minHeight: MIN_TOUCH_SIZE,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useScaledWidth';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconComponent } from './Icon';
 
@@ -13,8 +14,16 @@ interface IconTileProps {
   size?: keyof typeof ICON_SIZES;
 }
 
-export function IconTile({ icon, tone = 'primary', size = 'medium' }: IconTileProps): ReactElement {
+/** Decorative, so it gives up its space to large text. */
+export function IconTile({
+  icon,
+  tone = 'primary',
+  size = 'medium',
+}: IconTileProps): ReactElement | null {
   const { tones } = useTheme();
+  if (useIsLargeText()) {
+    return null;
+  }
   return (
     <View style={[styles.tile, styles[size], { backgroundColor: tones[tone].tint }]}>
       <Icon icon={icon} size={ICON_SIZES[size]} color={tone} />

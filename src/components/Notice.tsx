@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../constants/theme';
 import { Card } from './Card';
 import { ErrorCode } from './ErrorCode';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -30,7 +31,9 @@ export function Notice({
   return (
     <Card tone={tone} testID={testID}>
       <Row gap={spacing.md} align="flex-start">
-        <Icon icon={icon} size={22} color={tone} />
+        <FirstLineSlot variant="bodyStrong">
+          <Icon icon={icon} size={22} color={tone} />
+        </FirstLineSlot>
         <View style={styles.texts}>
           <Text variant="bodyStrong" color={tone}>
             {title}

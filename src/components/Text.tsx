@@ -16,6 +16,8 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+export const MAX_FONT_SCALE = 2;
+
 /** Large variants scale less, as the system's own text styles do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
@@ -68,7 +70,7 @@ export function Text({
   return (
     <NativeText
       {...getWordWrapProps({ children, selectable: props.selectable })}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: getTextColor(theme, color), textAlign: align }, style]}
       {...props}
     />

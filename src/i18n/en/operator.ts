@@ -180,7 +180,7 @@ export const operator = {
   audit: {
     title: 'Audit log',
     summary: 'Who changed what, and when',
-    search: 'Search by name or operator',
+    search: 'Name or operator',
     emptyTitle: 'No changes yet',
     emptyMessage: 'Every change made in this console appears here.',
     deletedOperator: 'Deleted account',

@@ -57,13 +57,23 @@ function Ages({ bodyAge, realAge }: { bodyAge: number; realAge: number }): React
   );
 }
 
-function Caption({ label, isLink }: { label: string; isLink: boolean }): ReactElement {
+interface CaptionProps {
+  label: string;
+  isLink: boolean;
+  maxFontScale?: number;
+}
+
+function Caption({
+  label,
+  isLink,
+  maxFontScale = GAUGE_MAX_FONT_SCALE,
+}: CaptionProps): ReactElement {
   return (
     <Row gap={0} justify="center">
       <Text
         variant="label"
         color={isLink ? 'primary' : 'muted'}
-        maxFontSizeMultiplier={GAUGE_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>
@@ -104,7 +114,7 @@ export function ScoreCard({ score, onPress }: ScoreCardProps): ReactElement {
             {t('score.requirement')}
           </Text>
         </View>
-        {isLink && count > 0 && <Caption label={t('score.seeMissing')} isLink />}
+        {isLink && count > 0 && <Caption label={t('score.seeMissing')} isLink maxFontScale={2} />}
       </Card>
     );
   }

@@ -23,7 +23,7 @@ export function MissionLayout({
   return (
     <View style={styles.stack} testID={testID}>
       <Row gap={spacing.md}>
-        {icon}
+        {!isLargeText && icon}
         <View style={styles.texts}>{children}</View>
         {!isLargeText && action}
       </Row>

@@ -8,6 +8,7 @@ import { Card, Icon, Row, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useScaledWidth';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Schemas } from '../../../services/api/types';
 
@@ -21,6 +22,7 @@ function StreakCardContent({ streak, today }: StreakCardProps): ReactElement {
   const format = useFormatters();
   const styles = useStyles();
   const { graphics, colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const hasStreak = streak.dayCount > 0;
 
   return (
@@ -32,9 +34,11 @@ function StreakCardContent({ streak, today }: StreakCardProps): ReactElement {
         <Text role="heading" variant="headline" style={styles.title}>
           {hasStreak ? t('streak.dayCount', { count: streak.dayCount }) : t('streak.start')}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          {t('streak.week')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="muted">
+            {t('streak.week')}
+          </Text>
+        )}
       </Row>
       <Row gap={0}>
         {streak.week.map(({ date, completed }) => (
