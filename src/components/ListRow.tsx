@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useScaledWidth';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -35,6 +36,7 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const handlePress = useSinglePress(onPress);
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && (
@@ -53,8 +55,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeText ? <Text color="muted">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
         </Text>

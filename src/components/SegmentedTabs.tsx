@@ -42,7 +42,7 @@ export function SegmentedTabs<Value extends string | number>({
             variant="label"
             color={option.value === value ? 'primary' : 'muted'}
             align="center"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.35}
           >
             {option.label}
           </Text>

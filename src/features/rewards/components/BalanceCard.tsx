@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Coin, GradientFill, Row, Text } from '../../../components';
 import { darkTheme, radius, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useScaledWidth';
 import { useTheme } from '../../../hooks/useTheme';
 
 interface BalanceCardProps {
@@ -14,6 +15,7 @@ interface BalanceCardProps {
 export function BalanceCard({ balance, earnedThisWeek }: BalanceCardProps): ReactElement {
   const { t } = useTranslation('rewards');
   const format = useFormatters();
+  const isLargeText = useIsLargeText();
   const { pointsHero } = useTheme().gradients;
 
   return (
@@ -32,7 +34,7 @@ export function BalanceCard({ balance, earnedThisWeek }: BalanceCardProps): Reac
             : t('earnHint')}
         </Text>
       </View>
-      <Coin />
+      {!isLargeText && <Coin />}
     </Row>
   );
 }

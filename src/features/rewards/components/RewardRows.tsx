@@ -27,9 +27,7 @@ function RewardRow({ trailing, ...props }: ComponentProps<typeof ListRow>): Reac
   return (
     <View>
       <ListRow {...props} />
-      <Row justify="flex-end" style={styles.trailing}>
-        {trailing}
-      </Row>
+      <Row style={styles.trailing}>{trailing}</Row>
     </View>
   );
 }

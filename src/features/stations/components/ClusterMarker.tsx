@@ -26,7 +26,7 @@ export function ClusterMarker({ count, isSelected }: ClusterMarkerProps): ReactE
           <Text
             variant={count < 1000 ? 'label' : 'small'}
             color="onPrimary"
-            allowFontScaling={false}
+            maxFontSizeMultiplier={1}
           >
             {count}
           </Text>
