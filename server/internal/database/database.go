@@ -13,23 +13,12 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 
 	"jaeda/internal/clock"
 	"jaeda/internal/config"
 )
 
-const (
-	connectTimeout     = 3 * time.Second
-	slowQueryThreshold = 500 * time.Millisecond
-)
-
-func init() {
-	// Scan logs through a recorder that ignores the logger's ParameterizedQueries.
-	gormlogger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) {
-		return sql, nil
-	}
-}
+const connectTimeout = 3 * time.Second
 
 // Open returns a connection pool whose log never contains parameter values.
 func Open(cfg config.Database, clock clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
@@ -45,12 +34,7 @@ func Open(cfg config.Database, clock clock.Clock, logger *slog.Logger) (*gorm.DB
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                clock.Now,
-		Logger: gormlogger.NewSlogLogger(slog.New(cancellationFilter{logger.Handler()}), gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newStatementLogger(logger),
 	})
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
