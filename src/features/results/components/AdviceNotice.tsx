@@ -6,7 +6,6 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, showErrorToast, Text } from '../../../components';
-import { createStyles } from '../../../hooks/createStyles';
 import { useDependencies } from '../../../platform/dependencies';
 import type { Schemas } from '../../../services/api/types';
 
@@ -14,7 +13,6 @@ const EMERGENCY_URL = 'tel:119';
 
 export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactElement | null {
   const { t } = useTranslation(['results', 'reports']);
-  const styles = useStyles();
   const navigation = useNavigation();
   const { links } = useDependencies();
 
@@ -52,7 +50,3 @@ export function AdviceNotice({ advice }: { advice: Schemas['Advice'] }): ReactEl
     </Notice>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  reportButton: { backgroundColor: colors.card },
-}));
