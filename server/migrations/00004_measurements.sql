@@ -31,7 +31,8 @@ CREATE TABLE measurements (
     type        text NOT NULL CHECK (type IN (
         'weight', 'bodyFatPct', 'muscleKg', 'bmi', 'systolic', 'diastolic',
         'glucose', 'totalChol', 'height', 'waistCm', 'stress')),
-    PRIMARY KEY (session_id, type)
+    -- With value, a page of sessions is read from the index alone.
+    PRIMARY KEY (session_id, type) INCLUDE (value)
 );
 CREATE INDEX measurements_user_id_type_measured_at_idx ON measurements (user_id, type, measured_at, session_id);
 

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"time"
 
+	"gorm.io/gorm"
+
 	"jaeda/internal/account"
 	"jaeda/internal/database"
 	"jaeda/internal/metric"
@@ -13,13 +15,13 @@ import (
 
 // ListSessions returns a page of the member's sessions measured at or after since, newest first.
 func (s *Service) ListSessions(ctx context.Context, user account.User, since time.Time, request pagination.Request) (pagination.Page[Session], error) {
-	var rows []sessionRow
-	err := selectSessions(s.db.WithContext(ctx), user.ID, sessionColumns).Where("sessions.measured_at >= ?", since).
-		Scopes(request.OrderNewestFirst("sessions.measured_at", "sessions.id")).Find(&rows).Error
+	query := selectSessions(s.db.WithContext(ctx), user.ID, sessionColumns).Where("sessions.measured_at >= ?", since).
+		Scopes(request.OrderNewestFirst("sessions.measured_at", "sessions.id"))
+	sessions, err := scanSessions(query, user)
 	if err != nil {
 		return pagination.Page[Session]{}, fmt.Errorf("list the measurement sessions of user %s: %w", user.ID, err)
 	}
-	return pagination.BuildPage(request, toSessions(rows, user), func(session Session) pagination.Cursor {
+	return pagination.BuildPage(request, sessions, func(session Session) pagination.Cursor {
 		return pagination.Cursor{Time: session.MeasuredAt, ID: session.ID}
 	}), nil
 }
@@ -27,17 +29,17 @@ func (s *Service) ListSessions(ctx context.Context, user account.User, since tim
 // ListLatestSessions returns the sessions that hold the latest value of at least one type, newest
 // first, so the first item of each type is its latest.
 func (s *Service) ListLatestSessions(ctx context.Context, user account.User) ([]Session, error) {
-	var rows []sessionRow
-	err := selectSessions(s.db.WithContext(ctx), user.ID, sessionColumns).
+	query := selectSessions(s.db.WithContext(ctx), user.ID, sessionColumns).
 		Where(`sessions.id = ANY (ARRAY(
 			SELECT (SELECT session_id FROM measurements WHERE user_id = ? AND type = types.name
 			        ORDER BY measured_at DESC, session_id DESC LIMIT 1)
 			FROM json_array_elements_text(?) AS types (name)))`, user.ID, jsonValue{metric.Types}).
-		Order("sessions.measured_at DESC, sessions.id DESC").Find(&rows).Error
+		Order("sessions.measured_at DESC, sessions.id DESC")
+	sessions, err := scanSessions(query, user)
 	if err != nil {
 		return nil, fmt.Errorf("list the latest measurement sessions of user %s: %w", user.ID, err)
 	}
-	return toSessions(rows, user), nil
+	return sessions, nil
 }
 
 // The join returns a row of NULLs for a member without sessions.
@@ -61,10 +63,20 @@ func (s *Service) PrepareLatestSession(user account.User) database.Read[*Session
 	}
 }
 
-func toSessions(rows []sessionRow, user account.User) []Session {
-	sessions := make([]Session, len(rows))
-	for index, row := range rows {
-		sessions[index] = row.toSession(user)
+// scanSessions runs a query for sessionColumns.
+func scanSessions(query *gorm.DB, user account.User) ([]Session, error) {
+	rows, err := query.Rows()
+	if err != nil {
+		return nil, err
 	}
-	return sessions
+	defer rows.Close()
+	var sessions []Session
+	for rows.Next() {
+		var row sessionRow
+		if err := rows.Scan(row.listTargets()...); err != nil {
+			return nil, err
+		}
+		sessions = append(sessions, row.toSession(user))
+	}
+	return sessions, rows.Err()
 }
