@@ -23,8 +23,8 @@ linters:
     rules:
       - path: (_test\.go|test/)
         linters: [gosec]
-      # The test client runs in other goroutines, where require must not end the test.
-      - path: apitest/client\.go
+      # These helpers run in other goroutines, where require must not end the test.
+      - path: (apitest/client|faulttest/process_test)\.go
         text: require-error
 
 formatters:
