@@ -1,5 +1,6 @@
 # Build from the repository root with: docker build -t jaeda server
-FROM golang:1.26 AS build
+# The image cannot switch toolchains, so its tag must not be older than the go line of go.mod.
+FROM golang:1.26.8 AS build
 WORKDIR /src
 COPY go.mod go.sum ./
 RUN go mod download
