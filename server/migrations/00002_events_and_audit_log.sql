@@ -12,17 +12,6 @@ CREATE TABLE events (
 CREATE INDEX ON events (user_id, sequence_number);
 CREATE INDEX ON events (created_at);
 
--- +goose StatementBegin
-CREATE FUNCTION notify_event_stored() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM pg_notify('event_stored', NEW.user_id::text);
-    RETURN NULL;
-END
-$$;
--- +goose StatementEnd
-CREATE TRIGGER notify_event_stored AFTER INSERT ON events
-    FOR EACH ROW EXECUTE FUNCTION notify_event_stored();
-
 -- A trigger also covers the sessions that an account's deletion removes by cascade.
 -- +goose StatementBegin
 CREATE FUNCTION notify_auth_session_revoked() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -54,4 +43,4 @@ CREATE TABLE job_runs (
 
 -- +goose Down
 DROP TABLE job_runs, audit_entries, events;
-DROP FUNCTION notify_event_stored, notify_auth_session_revoked CASCADE;
+DROP FUNCTION notify_auth_session_revoked CASCADE;

@@ -10,9 +10,9 @@ import (
 func TestKillInsideTransactionsLeavesNoPartialWrite(t *testing.T) {
 	w := prepareWorkload(t, 1)
 	// Each of the three transactions ends with an insert into one of these tables.
-	unlock := w.lockTables("events, point_entries", "SHARE")
+	unlock := w.lockTables("health_scores, point_entries", "SHARE")
 	w.startClients()
-	w.waitForBlockedStatements("INSERT INTO \"?(events|point_entries)", 3)
+	w.waitForBlockedStatements("INSERT INTO \"?(health_scores|point_entries)", 3)
 
 	w.killProcess()
 	unlock()

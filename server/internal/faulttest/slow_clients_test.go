@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jaeda/internal/apitest"
+	"jaeda/internal/push"
 )
 
 // sendRawText opens a connection to the process and writes text, which may be part of a request.
@@ -43,6 +44,7 @@ func (d *deployment) floodWithEvents(member *apitest.Client) {
 	require.NoError(d.t, d.DB.Exec(`
 		INSERT INTO events (user_id, type, ref_id, created_at)
 		SELECT ?, repeat('x', 100000), gen_random_uuid(), now() FROM generate_series(1, 200)`, member.User.ID).Error)
+	require.NoError(d.t, push.AnnounceEvents(d.DB, member.User.ID))
 }
 
 func TestClientThatNeverReadsIsDisconnected(t *testing.T) {

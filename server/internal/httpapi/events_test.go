@@ -104,8 +104,9 @@ func TestRetryJobDeliversAnEventWhoseNotificationWasLost(t *testing.T) {
 	server := apitest.NewServer(t)
 	member := server.CreateMember()
 	stream, _ := openLiveStream(t, server, member)
-	require.NoError(t, server.DB.Exec("ALTER TABLE events DISABLE TRIGGER notify_event_stored").Error)
-	refID := storeEvent(t, server, member)
+	refID := uuid.NewString()
+	require.NoError(t, server.DB.Exec("INSERT INTO events (user_id, type, ref_id, created_at) VALUES (?, ?, ?, ?)",
+		member.User.ID, push.RedemptionUpdated, refID, server.Clock.Now()).Error)
 
 	server.RunJob("retry-undelivered-events")
 

@@ -11,6 +11,7 @@ import (
 	"jaeda/internal/apperror"
 	"jaeda/internal/clock"
 	"jaeda/internal/metric"
+	"jaeda/internal/push"
 	"jaeda/internal/score"
 )
 
@@ -56,13 +57,17 @@ const insertSessionSQL = `
 		UPDATE stations SET last_upload_at = session.created_at FROM session
 		WHERE stations.id = session.station_id
 		  AND (last_upload_at IS NULL OR last_upload_at < date_trunc('minute', session.created_at))
+	), event AS (
+		INSERT INTO events (user_id, type, ref_id, created_at)
+		SELECT user_id, @event_type, id, created_at FROM session WHERE station_id IS NOT NULL
 	)
 	INSERT INTO measurements (session_id, user_id, measured_at, type, value)
 	SELECT id, user_id, measured_at, items.key, CAST(items.value AS double precision)
 	FROM session, json_each_text(@values) AS items`
 
-// insertSession stores the session and recomputes the score, in tx, which holds the member's lock.
-// It stores nothing when the id, or the time at that station or scale, is already taken.
+// insertSession stores the session, with its event if it is a station's, and recomputes the score,
+// in tx, which holds the member's lock. It stores nothing when the id, or the time at that station
+// or scale, is already taken.
 func insertSession(tx *gorm.DB, user account.User, session newSession, now time.Time) (isInserted bool, err error) {
 	var referenceHeightCm *float64
 	if session.values.NeedsHeight() {
@@ -77,6 +82,7 @@ func insertSession(tx *gorm.DB, user account.User, session newSession, now time.
 		"id": session.id, "user_id": user.ID, "source": session.source, "station_id": session.stationID,
 		"credential_hash": session.credentialHash, "measured_at": session.measuredAt,
 		"reference_height_cm": referenceHeightCm, "now": now, "values": jsonValue{session.values},
+		"event_type": push.MeasurementSessionCreated,
 	})
 	if result.Error != nil {
 		return false, fmt.Errorf("store measurement session %s: %w", session.id, result.Error)

@@ -41,12 +41,13 @@ func (s *Service) StoreUpload(ctx context.Context, upload Upload) (uuid.UUID, er
 	}
 	session.stationID, session.credentialHash = &credential.StationID, credential.ComputeHash()
 
-	sessionID := session.id
+	sessionID, userID := session.id, uuid.Nil
 	err = db.Transaction(func(tx *gorm.DB) error {
 		user, err := credential.LockOwner(tx, now)
 		if err != nil {
 			return err
 		}
+		userID = user.ID
 		isInserted, err := insertSession(tx, user, session, now)
 		if err != nil {
 			return err
@@ -55,15 +56,17 @@ func (s *Service) StoreUpload(ctx context.Context, upload Upload) (uuid.UUID, er
 			sessionID, err = resolveRepeat(tx, session, user.ID)
 			return err
 		}
-		if err := attachFiles(tx, session.id, upload.Files); err != nil {
-			return err
-		}
-		return push.StoreEvent(tx, now, user.ID, push.MeasurementSessionCreated, session.id)
+		return attachFiles(tx, session.id, upload.Files)
 	})
 	if errors.Is(err, station.ErrCredentialInvalid) {
 		return resolveInvalidCredential(db, session, credential, now)
 	}
-	return sessionID, err
+	if err != nil {
+		return uuid.Nil, err
+	}
+	// The upload is committed. GORM logs a failure here, and Hub.RetryUndeliveredEvents makes up for it.
+	_ = push.AnnounceEvents(db, userID)
+	return sessionID, nil
 }
 
 // resolveRepeat answers a repeat whose credential is valid and identifies userID.

@@ -43,7 +43,7 @@ func (h *Hub) listenForNotifications(ctx context.Context) error {
 		return err
 	}
 	defer connection.Close(ctx)
-	// Triggers in the schema notify these channels.
+	// AnnounceEvents notifies the first channel, and a trigger in the schema the second.
 	if _, err := connection.Exec(ctx, "LISTEN event_stored; LISTEN auth_session_revoked"); err != nil {
 		return err
 	}
