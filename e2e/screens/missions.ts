@@ -16,7 +16,7 @@ async function openActiveMissions(context: ScenarioContext, glassCount: number):
   // Periods that ended before the account or the mission existed do not count.
   await backend.query(`UPDATE users SET created_at = now() - interval '9 days'`);
   await backend.query(
-    `UPDATE missions SET created_at = now() - interval '9 days' WHERE kind = 'water'`,
+    `UPDATE missions SET effective_at = now() - interval '9 days' WHERE kind = 'water'`,
   );
   await tapWater(member, 8, subtractDays(1));
   await tapWater(member, glassCount);

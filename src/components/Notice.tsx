@@ -28,14 +28,16 @@ export function Notice({
   children,
   testID,
 }: NoticeProps): ReactElement {
+  // An error's title is one or two whole sentences.
+  const titleVariant = errorCode ? 'label' : 'bodyStrong';
   return (
     <Card tone={tone} testID={testID}>
       <Row gap={spacing.md} align="flex-start">
-        <FirstLineSlot variant="bodyStrong">
+        <FirstLineSlot variant={titleVariant}>
           <Icon icon={icon} size={22} color={tone} />
         </FirstLineSlot>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={tone}>
+          <Text variant={titleVariant} color={tone}>
             {title}
           </Text>
           {message ? <Text style={styles.message}>{message}</Text> : null}

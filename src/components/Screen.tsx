@@ -60,7 +60,7 @@ export function Screen({
       {showOfflineBanner && <OfflineBanner message={offlineMessage} style={styles.banner} />}
       {scrollable ? (
         <KeyboardAwareScrollView
-          {...(footer ? measurementProps : null)}
+          {...measurementProps}
           tabIndex={0}
           bottomOffset={footerHeightAboveKeyboard + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"

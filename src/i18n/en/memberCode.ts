@@ -17,6 +17,7 @@ export const memberCode = {
     pacemaker: 'Skip body composition if you have a pacemaker',
   },
   waiting: 'Your result will appear here',
+  waitingOffline: 'Results arrive when you’re back online',
   arrived: 'Your result has arrived',
   viewResult: 'View result',
 };

@@ -20,6 +20,7 @@ export const memberCode: Translation<typeof en> = {
     pacemaker: '심박조율기가 있다면 체성분은 재지 마세요',
   },
   waiting: '측정을 마치면 여기에 결과가 나와요',
+  waitingOffline: '인터넷에 연결되면 결과가 도착해요',
   arrived: '측정 결과가 도착했어요',
   viewResult: '결과 보기',
 };

@@ -16,8 +16,8 @@ export const results: Translation<typeof en> = {
   scoreUnit: '점',
   consultDoctor: '의사와 상담하세요',
   advice: {
-    consult: '정상 범위를 벗어난 수치가 있어요.\n이 안내는 진단이 아니에요.',
-    urgent: '정상 범위를 크게 벗어난 수치가 있어요.\n이 안내는 진단이 아니에요.',
+    consult: '정상 범위를 벗어난 수치가 있어요. 이\u00a0안내는 진단이 아니에요.',
+    urgent: '정상 범위를 크게 벗어난 수치가 있어요. 이\u00a0안내는 진단이 아니에요.',
     urgentSteps: '잠시 쉬었다가 다시 재 보세요. 몸이 좋지 않으면 119에 전화하세요.',
     call: '119에 전화하기',
   },

@@ -34,7 +34,7 @@ export const rewards: Translation<typeof en> = {
     insufficient: '{{points}}를 더 모으면 교환할 수 있어요. 미션에 도전해 보세요.',
     soldOut: '지금은 품절이에요. 나중에 다시 확인해 주세요.',
     offline: '선물을 교환하려면 인터넷에 연결해 주세요.',
-    cost: '필요한 포인트',
+    cost: '선물 가격',
     balanceAfter: '교환 후 포인트',
     confirm: '{{points}}로 교환하기',
     done: '선물을 신청했어요',

@@ -32,7 +32,13 @@ export function PeriodPicker({ period }: { period: Period }): ReactElement {
           tone="primary"
           style={styles.arrow}
         />
-        <Text variant="headline" align="center" aria-live="polite" style={styles.label}>
+        <Text
+          variant="headline"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {length === 'day' ? dayLabel : format.dateRange(from, to)}
         </Text>
         <IconButton

@@ -3,6 +3,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryState, Screen, SectionHeader, SkeletonList } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSyncNow } from '../../devices';
 import { TodayMissionsCard } from '../../missions';
 import { SessionCard } from '../../results';
@@ -64,6 +65,7 @@ function HomeContent({ home }: { home: HomeSummary }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const query = useHome();
+  const isOnline = useIsOnline();
   const syncNow = useSyncNow();
 
   return (
@@ -78,7 +80,7 @@ export function HomeScreen(): ReactElement {
       </QueryState>
       {/* A member at a station needs the code even when Home does not load. */}
       {!query.data && <MemberCodeButton />}
-      {query.isLoading && <SkeletonList rowCount={2} />}
+      {query.isLoading && isOnline && <SkeletonList rowCount={2} />}
     </Screen>
   );
 }

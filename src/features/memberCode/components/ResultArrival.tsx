@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePushEvents } from '../../../services/push/usePushEvents';
 
 /** The code stays on screen after a result, since one visit can use several machines. */
-export function ResultArrival(): ReactElement | null {
+export function ResultArrival(): ReactElement {
   const { t } = useTranslation('memberCode');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -33,14 +33,12 @@ export function ResultArrival(): ReactElement | null {
       </Notice>
     );
   }
-  if (!isOnline) {
-    return null;
-  }
+  const color = isOnline ? 'primary' : 'muted';
   return (
     <Row justify="center">
-      <Icon icon={Radio} size={18} color="primary" />
-      <Text variant="label" color="primary" style={styles.label}>
-        {t('waiting')}
+      <Icon icon={Radio} size={18} color={color} />
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+        {isOnline ? t('waiting') : t('waitingOffline')}
       </Text>
     </Row>
   );

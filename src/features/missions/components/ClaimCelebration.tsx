@@ -87,7 +87,13 @@ export function ClaimCelebration(): ReactElement | null {
 }
 
 const useStyles = createStyles(({ colors, shadow }) => ({
-  overlay: { zIndex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  overlay: {
+    zIndex: 1,
+    backgroundColor: `${colors.page}B3`,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   particle: { position: 'absolute', width: 8, height: 14, borderRadius: 3 },
   card: {
     alignItems: 'center',

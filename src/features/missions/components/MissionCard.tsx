@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card, ProgressBar, Text } from '../../../components';
 import { MISSION_KIND_STYLES } from '../../../constants/catalog';
-import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMissionProgress } from '../hooks/useMissionTaps';
 import type { Mission } from '../utils/periods';
@@ -26,26 +24,27 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
     <Card testID={`mission-${kind}`}>
       <MissionLayout
         icon={<MissionIcon mission={mission} progress={progress} />}
+        progressBar={
+          isCurrent && (
+            <ProgressBar
+              value={progress}
+              max={target}
+              tone={MISSION_KIND_STYLES[kind].tone}
+              accessibilityLabel={title}
+            />
+          )
+        }
         action={<MissionAction mission={mission} progress={progress} />}
       >
         <Text variant="headline">{title}</Text>
-        <View style={styles.details}>
-          <Text variant="caption" color="muted">
-            {isCurrent ? t('progress', { progress, target }) : periodText}
-          </Text>
+        <Text variant="caption" color="muted">
+          {isCurrent ? t('progress', { progress, target }) : periodText}
+          {' · '}
           <Text variant="label" color="points">
             {format.points(mission.points)}
           </Text>
-        </View>
+        </Text>
       </MissionLayout>
-      {isCurrent && (
-        <ProgressBar
-          value={progress}
-          max={target}
-          tone={MISSION_KIND_STYLES[kind].tone}
-          accessibilityLabel={title}
-        />
-      )}
       {hasGlassButton && status === 'completed' && <ClaimButton mission={mission} />}
       {hasGlassButton && status === 'claimed' && <ClaimedPill />}
     </Card>
@@ -53,12 +52,3 @@ function MissionCardContent({ mission }: { mission: Mission }): ReactElement {
 }
 
 export const MissionCard = memo(MissionCardContent);
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-});

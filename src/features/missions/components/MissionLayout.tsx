@@ -8,6 +8,7 @@ import { useIsLargeText } from '../../../hooks/useScaledWidth';
 interface MissionLayoutProps {
   icon: ReactNode;
   action: ReactNode;
+  progressBar?: ReactNode;
   children: ReactNode;
   testID?: string;
 }
@@ -16,6 +17,7 @@ interface MissionLayoutProps {
 export function MissionLayout({
   icon,
   action,
+  progressBar,
   children,
   testID,
 }: MissionLayoutProps): ReactElement {
@@ -27,6 +29,7 @@ export function MissionLayout({
         <View style={styles.texts}>{children}</View>
         {!isLargeText && action}
       </Row>
+      {progressBar}
       {isLargeText && action}
     </View>
   );
