@@ -20,6 +20,10 @@ const (
 	operatorInterventionClass  = "57"
 )
 
+// stalePlanRoutine reports a prepared statement whose columns a migration has changed, which has
+// no SQLSTATE of its own. pgx then prepares the statement again.
+const stalePlanRoutine = "RevalidateCachedQuery"
+
 // IsUniqueViolation reports whether err violates the named unique constraint.
 func IsUniqueViolation(err error, constraintName string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
@@ -33,7 +37,8 @@ func IsUnavailable(err error) bool {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return strings.HasPrefix(pgError.Code, connectionExceptionClass) ||
+		return pgError.Routine == stalePlanRoutine ||
+			strings.HasPrefix(pgError.Code, connectionExceptionClass) ||
 			strings.HasPrefix(pgError.Code, transactionRollbackClass) ||
 			strings.HasPrefix(pgError.Code, insufficientResourcesClass) ||
 			strings.HasPrefix(pgError.Code, operatorInterventionClass)

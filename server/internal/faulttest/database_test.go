@@ -113,6 +113,20 @@ func TestUploadWithAFileGives503WhenTheDatabaseFallsSilent(t *testing.T) {
 	(<-responses).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 }
 
+func TestMigrationThatAddsAColumnCausesNo500OnARunningInstance(t *testing.T) {
+	d := newDeployment(t)
+	member := d.startProcess().CreateMember()
+	requestMemberCodes := func() map[int]int {
+		return apitest.CountStatuses(apitest.SendConcurrently(8, func(int) *apitest.Response { return member.Post("/member-codes", nil) }))
+	}
+	require.Equal(t, map[int]int{201: 8}, requestMemberCodes())
+
+	require.NoError(t, d.DB.Exec("ALTER TABLE users ADD COLUMN added text").Error)
+
+	assert.NotContains(t, requestMemberCodes(), http.StatusInternalServerError)
+	waitForRecovery(t, member)
+}
+
 func TestRequestTimeoutRollsBackItsTransaction(t *testing.T) {
 	d := newDeployment(t)
 	p := d.startProcess()

@@ -59,6 +59,11 @@ func createFromTemplate(t testing.TB, migrator pgtestdb.Migrator) config.Databas
 	require.NoError(t, err)
 	parsedURL, err := url.Parse(serverURL)
 	require.NoError(t, err)
+	// In the query, these would override pgtestdb's role and database, and leave a template that only one role can read.
+	options := parsedURL.Query()
+	for _, name := range []string{"user", "password", "dbname"} {
+		options.Del(name)
+	}
 
 	instance := pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName: "pgx",
@@ -69,7 +74,7 @@ func createFromTemplate(t testing.TB, migrator pgtestdb.Migrator) config.Databas
 		Password: url.QueryEscape(server.Password),
 		// The database that DATABASE_URL names may not exist yet.
 		Database:                  "postgres",
-		Options:                   parsedURL.RawQuery,
+		Options:                   options.Encode(),
 		ForceTerminateConnections: true,
 	}, migrator)
 	return config.Database{DatabaseURL: instance.URL(), DatabasePoolSize: poolSize}
