@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   label: { flexShrink: 1 },
-  dimmed: { opacity: 0.4 },
+  dimmed: { opacity: 0.55 },
   hidden: { opacity: 0 },
 });

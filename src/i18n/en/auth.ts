@@ -22,7 +22,7 @@ export const auth = {
     title: 'Check your email',
     message: 'Enter the code we sent to {{email}}',
     label: '6-digit code',
-    hint: 'The code works for 10 minutes. Can’t find it? Check your spam folder.',
+    hint: 'The code works for 10 minutes.\nCan’t find it? Check your spam folder.',
     submit: 'Continue',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{time}}',

@@ -23,7 +23,7 @@ export const common = {
     unreachable: 'Can’t reach the server. Showing saved data.',
     banner: 'Offline. Showing saved data.',
     title: 'You’re offline',
-    message: 'This will load as soon as you’re connected again.',
+    message: 'This will load when you’re back online.',
   },
   languages: { ko: '한국어', en: 'English' },
   crash: {

@@ -1,6 +1,6 @@
 export const devices = {
   title: 'Devices',
-  priorityNote: 'When your band and phone overlap, your band’s data is used.',
+  priorityNote: 'If your band and phone overlap, the band counts.',
   samplesRejected_one: '{{count, number}} reading looked wrong and was left out.',
   samplesRejected_other: '{{count, number}} readings looked wrong and were left out.',
   offline: 'Offline. New readings will sync later, and pairing has to wait.',

@@ -59,7 +59,7 @@ export const home = {
     },
     improvement: {
       title: 'Your best next step',
-      target: '{{metric}} in the normal range',
+      target: 'Goal: {{metric}} in the normal range',
       change: 'from {{from}} to {{to}}',
     },
     habits: {
@@ -73,7 +73,7 @@ export const home = {
       sleep: 'Go to bed and get up at the same times, aiming for 7 to 9 hours.',
     },
     howToGet: {
-      station: 'Measure at a station, or enter it',
+      station: 'Use a station, or enter it',
       steps: 'Pair a band or use your phone’s steps',
       sleep: 'Wear a band overnight',
     },

@@ -100,7 +100,7 @@ export const operator = {
       custom_other: '{{count, number}} check-ins',
     },
     targetHints: {
-      steps: 'Fills by itself from synced steps.',
+      steps: 'Progress comes from synced steps.',
       water: 'Members can log up to 20 glasses a day.',
       custom: 'Members tap once each time they do it.',
     },

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { useIsLargeText } from '../../../hooks/useScaledWidth';
+import { useIsLargeText, useScaledWidth } from '../../../hooks/useScaledWidth';
+
+/** Below this scaled width, an icon and an action leave the title one word per line. */
+const MIN_WIDTH_WITH_ICON = 350;
 
 interface MissionLayoutProps {
   icon: ReactNode;
@@ -22,10 +25,11 @@ export function MissionLayout({
   testID,
 }: MissionLayoutProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const hasRoomForIcon = useScaledWidth() >= MIN_WIDTH_WITH_ICON;
   return (
     <View style={styles.stack} testID={testID}>
       <Row gap={spacing.md}>
-        {!isLargeText && icon}
+        {hasRoomForIcon && icon}
         <View style={styles.texts}>{children}</View>
         {!isLargeText && action}
       </Row>
