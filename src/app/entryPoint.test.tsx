@@ -16,6 +16,8 @@ import { navigationRef } from '../navigation/navigationRef';
 // react-native-mmkv keeps its values in memory under Jest, but still imports this C++ module.
 jest.mock('react-native-nitro-modules', () => ({}));
 
+jest.useFakeTimers();
+
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 const [[appName, getRootComponent]] = registerComponent.mock.calls;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { MIN_TOUCH_SIZE, radius, spacing, type Theme } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useScaledWidth';
 import { useSinglePress } from '../hooks/useSinglePress';

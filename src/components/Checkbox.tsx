@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { FirstLineSlot } from './FirstLineSlot';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/createStyles';
 import { Icon, type IconComponent } from './Icon';

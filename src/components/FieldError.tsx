@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { spacing } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FirstLineSlot } from './FirstLineSlot';

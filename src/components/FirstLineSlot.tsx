@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { typography } from '../constants/theme';
 import { MAX_FONT_SCALE, type TextVariant } from './Text';
 

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { MIN_TOUCH_SIZE, spacing } from '../constants/theme';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { IconButton } from './IconButton';

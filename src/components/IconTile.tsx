@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { Tone } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useScaledWidth';
 import { useTheme } from '../hooks/useTheme';

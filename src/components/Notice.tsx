@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing, type Tone } from '../constants/theme';
 import { Card } from './Card';
 import { ErrorCode } from './ErrorCode';

@@ -105,11 +105,10 @@ export function PaginatedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
-      contentContainerStyle={{
-        flexGrow: items.length === 0 ? 1 : 0,
-        paddingHorizontal: spacing.lg - gap / 2,
-        paddingBottom: bottomClearance,
-      }}
+      contentContainerStyle={[
+        items.length === 0 && styles.emptyContent,
+        { paddingHorizontal: spacing.lg - gap / 2, paddingBottom: bottomClearance },
+      ]}
       ListHeaderComponent={
         header ? <View style={[styles.stack, styles.header, cellPadding]}>{header}</View> : null
       }
@@ -131,6 +130,7 @@ export function PaginatedList<Item>({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
   cell: { flexGrow: 1 },
   stack: { gap: spacing.md },
   header: { paddingBottom: spacing.md },

@@ -1,6 +1,5 @@
 import { Children, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-
 import { typography, type Theme, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { joinHangulSyllables } from '../utils/joinHangulSyllables';

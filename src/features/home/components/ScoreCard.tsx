@@ -4,7 +4,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card, Divider, Gauge, Icon, Pill, Row, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Row } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useIsLargeText, useScaledWidth } from '../../../hooks/useScaledWidth';

@@ -3,7 +3,6 @@ import Flame from 'lucide-react-native/icons/flame';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card, Icon, Row, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
