@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -41,7 +40,12 @@ func newServeCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			return errors.Join(runInstance(command.Context(), instance), instance.Close())
+			runError := runInstance(command.Context(), instance)
+			// Closing a TLS connection that the database has already dropped fails, but loses nothing.
+			if err := instance.Close(); err != nil {
+				logger.WarnContext(command.Context(), "a database connection did not close cleanly", "error", err)
+			}
+			return runError
 		},
 	}
 }
