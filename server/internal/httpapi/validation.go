@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"io"
 	"mime"
 	"net/http"
@@ -13,20 +14,29 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime"
 
 	"jaeda/api"
 	"jaeda/internal/apperror"
 )
 
-const uuidPattern = `^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`
+const uuidLength = 36
 
 // With KeepValidatedValue the generated code binds the value that was validated. A second
 // decoding would match member names without regard to case, and so bypass the schema.
 var validationOptions = &openapi3filter.Options{KeepValidatedValue: true}
 
 func init() {
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(uuidPattern))
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID))
+}
+
+// validateUUID accepts only the hyphenated form. uuid.Validate alone also accepts braces and URNs.
+func validateUUID(text string) error {
+	if len(text) != uuidLength {
+		return fmt.Errorf("length is %d; expected %d", len(text), uuidLength)
+	}
+	return uuid.Validate(text)
 }
 
 // validateRequest checks the parameters and the body against the contract. It
@@ -155,8 +165,9 @@ func validateJSONText(data []byte) error {
 	if estimateValueCount(data) > maxJSONValueCount {
 		return apperror.New(apperror.RequestTooLarge, "the JSON text has more than %d values", maxJSONValueCount)
 	}
-	if err := json.Unmarshal(data, &json.RawMessage{}); err != nil {
-		return apperror.New(apperror.RequestInvalid, "the JSON text is malformed: %v", err)
+	if !json.Valid(data) {
+		// Unmarshal scans the text twice, but names the fault.
+		return apperror.New(apperror.RequestInvalid, "the JSON text is malformed: %v", json.Unmarshal(data, &json.RawMessage{}))
 	}
 	return nil
 }
