@@ -58,3 +58,23 @@ test('the breakdown names the change that raises the index most', async ({ app, 
   await expect(page.getByText('Blood pressure in the normal range')).toBeVisible();
   await expect(page.getByLabel('Health index, from 63 to 87')).toBeVisible();
 });
+
+test('a warm start shows cached Home before any response', async ({
+  app,
+  page,
+  member,
+  station,
+}) => {
+  await station.uploadFor(
+    member,
+    createItems({ weight: 65, height: 172, systolic: 128, diastolic: 82, glucose: 92 }),
+  );
+  await app.open(member);
+  await expect(page.getByTestId('health-index')).toHaveText('87');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('latestSession'));
+  await page.route('**/api/**', () => undefined);
+
+  await page.reload();
+
+  await expect(page.getByTestId('health-index')).toHaveText('87');
+});
