@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { ErrorCode } from './ErrorCode';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+
+/** On a shorter screen the illustration would push the action out of view. */
+const MIN_SCREEN_HEIGHT_WITH_ICON = 600;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -25,13 +28,17 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const { tones } = useTheme();
+  const { height } = useWindowDimensions();
+  const hasRoomForIcon = !action || height >= MIN_SCREEN_HEIGHT_WITH_ICON;
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: `${tones[tone].tint}80` }]}>
-        <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-          <Icon icon={icon} size={32} color={tone} />
+      {hasRoomForIcon && (
+        <View style={[styles.halo, { backgroundColor: `${tones[tone].tint}80` }]}>
+          <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+            <Icon icon={icon} size={32} color={tone} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="headline" align="center">
         {title}
       </Text>
