@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Row, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useScaledWidth } from '../../../hooks/useScaledWidth';
+import { useIsNarrow } from '../../../hooks/useScaledWidth';
 import { useToday } from '../../../hooks/useToday';
 import { useLiveHeartRate } from '../../devices';
 import type { HomeSummary } from '../utils/homeSummary';
@@ -19,14 +19,7 @@ const METRIC_STYLES = {
   sleep: { icon: Moon, tone: 'indigo' },
 } as const;
 
-/** Three cards fit side by side from this screen width, measured at the normal font scale. */
-const MIN_THREE_COLUMN_WIDTH = 350;
-
 const NO_VALUE = '–';
-
-function useIsStacked(): boolean {
-  return useScaledWidth() < MIN_THREE_COLUMN_WIDTH;
-}
 
 interface DailyValueCardProps {
   metric: keyof typeof METRIC_STYLES;
@@ -37,7 +30,7 @@ interface DailyValueCardProps {
 function DailyValueCard({ metric, text }: DailyValueCardProps): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const isStacked = useIsStacked();
+  const isStacked = useIsNarrow();
   const label = t(`metrics.${metric}`);
 
   return (

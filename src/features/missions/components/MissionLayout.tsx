@@ -2,10 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { useIsLargeText, useScaledWidth } from '../../../hooks/useScaledWidth';
-
-/** Below this scaled width, an icon and an action leave the title one word per line. */
-const MIN_WIDTH_WITH_ICON = 350;
+import { useIsLargeText, useIsNarrow } from '../../../hooks/useScaledWidth';
 
 interface MissionLayoutProps {
   icon: ReactNode;
@@ -24,11 +21,11 @@ export function MissionLayout({
   testID,
 }: MissionLayoutProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const hasRoomForIcon = useScaledWidth() >= MIN_WIDTH_WITH_ICON;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.stack} testID={testID}>
       <Row gap={spacing.md}>
-        {hasRoomForIcon && icon}
+        {!isNarrow && icon}
         <View style={styles.texts}>{children}</View>
         {!isLargeText && action}
       </Row>

@@ -9,7 +9,7 @@ import { Card, ListRow, Row, Text } from '../../../components';
 import { GIFT_CATEGORY_STYLES } from '../../../constants/catalog';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsLargeText } from '../../../hooks/useScaledWidth';
+import { useIsLargeText, useIsNarrow } from '../../../hooks/useScaledWidth';
 import type { Schemas } from '../../../services/api/types';
 import { RedemptionStatusPill } from './RedemptionStatusPill';
 
@@ -19,10 +19,12 @@ const REASON_STYLES = {
   refund: { icon: Undo2, tone: 'primary' },
 } as const;
 
-/** Moves `trailing` below the text when the text is large. */
-function RewardRow({ trailing, ...props }: ComponentProps<typeof ListRow>): ReactElement {
-  if (!useIsLargeText()) {
-    return <ListRow {...props} trailing={trailing} />;
+/** Drops the icon on a narrow screen, and moves `trailing` below the text when the text is large. */
+function RewardRow({ icon, trailing, ...props }: ComponentProps<typeof ListRow>): ReactElement {
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  if (!isLargeText) {
+    return <ListRow {...props} icon={isNarrow ? undefined : icon} trailing={trailing} />;
   }
   return (
     <View>

@@ -29,9 +29,7 @@ export function ProfileCard({ onEdit }: { onEdit: () => void }): ReactElement {
       <Row gap={spacing.md}>
         <IconTile icon={UserRound} />
         <View style={styles.identity}>
-          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </Text>
+          <Text variant="bodyStrong">{email}</Text>
           <Text variant="caption" color="muted">
             {t('memberNumber', { memberNo })}
           </Text>
