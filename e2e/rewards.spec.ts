@@ -50,7 +50,7 @@ test.describe('with 2,500 points and a 1,000-point gift', () => {
     await page.getByText('We can’t reach the server.').waitFor();
     await expect(async () => {
       await confirmButton.click({ timeout: 1000 });
-      await expect(page.getByTestId('redemption-screen')).toBeVisible();
+      await expect(page.getByTestId('redemption-screen')).toBeVisible({ timeout: 2000 });
     }).toPass();
 
     expect((await member.api.get('/me')).pointsBalance).toBe(1500);

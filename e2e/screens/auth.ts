@@ -15,7 +15,7 @@ export const scenarios = defineScenarios({
   'email-invalid': async ({ app, page }) => {
     await app.open();
     await app.navigate('EmailEntry');
-    await page.getByLabel(app.t('auth:email.label')).fill('minji@example');
+    await page.getByLabel(app.t('auth:email.label')).fill('member@example');
     await page.getByRole('button', { name: app.t('auth:email.submit') }).click();
     await page.getByText(app.t('auth:email.invalid')).waitFor();
   },
@@ -24,20 +24,20 @@ export const scenarios = defineScenarios({
     await app.open();
     await app.navigate('EmailEntry');
     await app.setOnline(false);
-    await page.getByLabel(app.t('auth:email.label')).fill('minji@example.com');
+    await page.getByLabel(app.t('auth:email.label')).fill('member@example.com');
     await page.getByRole('button', { name: app.t('auth:email.submit') }).click();
     await page.getByText(app.t('errors:network')).waitFor();
   },
 
   code: async ({ app, backend, page }) => {
     await app.open();
-    await requestEmailCode({ app, backend, page }, 'minji@example.com');
+    await requestEmailCode({ app, backend, page }, 'member@example.com');
     await page.getByLabel(app.t('auth:code.label')).fill('482');
   },
 
   'code-wrong': async ({ app, page }) => {
     await app.open();
-    await app.navigate('CodeEntry', { email: 'minji@example.com' });
+    await app.navigate('CodeEntry', { email: 'member@example.com' });
     await page.getByLabel(app.t('auth:code.label')).fill('000000');
     await page.getByText(app.t('errors:email_code_invalid')).waitFor();
   },

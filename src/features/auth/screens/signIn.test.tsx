@@ -15,7 +15,7 @@ const enterCode = (text: string) =>
 async function openCodeEntry(): Promise<void> {
   await renderApp({ standIns });
   await pressButton('Continue with email');
-  fireEvent.changeText(screen.getByLabelText('Email address'), 'minji@example.com');
+  fireEvent.changeText(screen.getByLabelText('Email address'), 'member@example.com');
   await pressButton('Send code');
   await screen.findByLabelText('6-digit code');
 }
@@ -84,7 +84,7 @@ describe('code entry', () => {
 
       expect(await screen.findByText('Before you start')).toBeOnTheScreen();
       expect(standIns.api.getBodies('POST /auth/email-codes/verify')).toEqual([
-        { email: 'minji@example.com', code: '482019' },
+        { email: 'member@example.com', code: '482019' },
       ]);
     },
   );

@@ -8,6 +8,9 @@ import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCurrentUser } from '../../../services/account/useCurrentUser';
 
+/** Lets a long address wrap at its "@" rather than inside a word. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 function ProfileValue({ label, value }: { label: string; value: string | null }): ReactElement {
   return (
     <View>
@@ -29,7 +32,7 @@ export function ProfileCard({ onEdit }: { onEdit: () => void }): ReactElement {
       <Row gap={spacing.md}>
         <IconTile icon={UserRound} />
         <View style={styles.identity}>
-          <Text variant="bodyStrong">{email}</Text>
+          <Text variant="bodyStrong">{email.replace('@', `${ZERO_WIDTH_SPACE}@`)}</Text>
           <Text variant="caption" color="muted">
             {t('memberNumber', { memberNo })}
           </Text>
