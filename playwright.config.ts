@@ -9,7 +9,7 @@ export default defineConfig<AppOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs its own server, database and browser.
-  workers: process.env.CI ? 2 : 1,
+  workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
